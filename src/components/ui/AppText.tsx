@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { useColors } from '@/store/ThemeContext';
+import { MAX_FONT_SCALE, typography, type ColorToken, type TextVariant } from '@/theme';
+
+/** These are already larger than any scaled body text, and would overflow the screen if scaled. */
+const FIXED_SIZE_VARIANTS: TextVariant[] = ['numberHero', 'numberXLarge'];
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={FIXED_SIZE_VARIANTS.includes(variant) ? 1 : MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
