@@ -1,0 +1,14 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+/** Every screen in this group has a signed-in user with a profile. */
+export default function AthleteLayout(): ReactNode {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
+}

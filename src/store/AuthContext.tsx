@@ -1,0 +1,26 @@
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { subscribeToAuthUser, type AuthUser } from '@/firebase/authState';
+
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+interface AuthState {
+  user: AuthUser | null;
+}
+
+const AuthContext = createContext<AuthState | null>(null);
+
+/** Renders `children` once the persisted sign-in has been restored or found absent. */
+export function AuthProvider({ children }: PropsWithChildren): ReactNode {
+  const { firebase } = useServices();
+  const [state, setState] = useState<AuthState | null>(null);
+
+  useEffect(() => subscribeToAuthUser(firebase, (user) => setState({ user })), [firebase]);
+
+  return state && <AuthContext value={state}>{children}</AuthContext>;
+}
+
+export function useAuthUser(): AuthUser | null {
+  return useRequiredContext(AuthContext, 'AuthProvider').user;
+}
