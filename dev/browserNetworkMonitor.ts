@@ -1,0 +1,12 @@
+import type { NetworkMonitor } from '@/services/network';
+
+/** NetInfo's web build misses Chromium's return to the online state. */
+export const browserNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};

@@ -1,0 +1,29 @@
+import { deviceClock } from '@/services/clock';
+import { createNetworkMonitor } from '@/services/network';
+import type { Services } from '@/services/services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { createDevAccountServices } from './account/createDevAccountServices';
+import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { createEmulatorClient } from './emulatorClient';
+import { createDevMediaServices } from './media/createDevMediaServices';
+
+export function createDevServices(): Services {
+  const isBrowser = Platform.OS === 'web';
+  // The emulators run on the machine that serves this bundle.
+  const devServerUrl = new URL(
+    isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`,
+  );
+  const persistence = isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
+  return {
+    firebase: createEmulatorClient(devServerUrl.hostname, persistence),
+    storage: AsyncStorage,
+    network: isBrowser ? browserNetworkMonitor : createNetworkMonitor(),
+    clock: deviceClock,
+    ...createDevMediaServices(),
+    ...createDevAccountServices(),
+  };
+}

@@ -1,0 +1,5 @@
+import type { MediaServices } from '@/services/media/mediaServices';
+
+export function createDevMediaServices(): MediaServices {
+  return {};
+}

@@ -1,0 +1,4 @@
+export async function seedWorkouts(_userIds: {
+  freeUserId: string;
+  proUserId: string;
+}): Promise<void> {}

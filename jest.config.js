@@ -1,0 +1,70 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'gifted-charts-core',
+  'd3-',
+  'internmap',
+  'uuid',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  resolver: '<rootDir>/test/support/jestResolver.js',
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    ...sharedConfig,
+    displayName,
+    testMatch,
+    transform: {
+      '\\.m?[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform: 'web', isServer: true } },
+      ],
+    },
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: { '\\.mjs$': 'babel-jest' },
+    testMatch: [
+      '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+      '<rootDir>/src/{components,hooks,services}/**/__tests__/*.test.{ts,tsx}',
+    ],
+    testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/phoneSetup.ts',
+      '<rootDir>/test/support/videoPlayerSetup.ts',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/{src/logic,src/video,src/sync,src/theme,functions/src}/**/__tests__/*.test.ts',
+    ]),
+    createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
+    createNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts']),
+    createNodeProject('sync', ['<rootDir>/test/sync/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
