@@ -14,6 +14,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedConfig = {
+  setupFiles: ['<rootDir>/test/support/environmentSetup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   resolver: '<rootDir>/test/support/jestResolver.js',
   transformIgnorePatterns: [

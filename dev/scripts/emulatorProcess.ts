@@ -5,17 +5,18 @@ import { createInterface } from 'node:readline';
 
 import { context as createBuildContext } from 'esbuild';
 
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
+import {
+  ADMIN_SDK_VARIABLES,
+  EMULATOR_PORTS,
+  LOOPBACK_HOST,
+  PROJECT_ID,
+} from '../emulatorSettings';
 
 const LOG_PATH = 'emulators.log';
 
 export const EMULATOR_ENVIRONMENT = {
   ...process.env,
-  GCLOUD_PROJECT: PROJECT_ID,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`,
-  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`,
-  // Stops firebase-admin from probing the cloud metadata address.
-  METADATA_SERVER_DETECTION: 'none',
+  ...ADMIN_SDK_VARIABLES,
   EXPO_NO_TELEMETRY: '1',
 };
 

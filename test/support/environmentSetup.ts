@@ -1,0 +1,3 @@
+import { ADMIN_SDK_VARIABLES } from '../../dev/emulatorSettings';
+
+Object.assign(process.env, ADMIN_SDK_VARIABLES);
