@@ -9,5 +9,5 @@ export function navigateBack(): void {
 }
 
 export function openPaywall(limit?: FreeLimit): void {
-  router.push({ pathname: '/paywall', params: limit ? { limit } : {} });
+  router.navigate({ pathname: '/paywall', params: limit ? { limit } : {} });
 }

@@ -20,7 +20,7 @@ export function Badge({ label, color = 'textSecondary', icon }: Props): ReactNod
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: getTint(colors[color]) }]}>
       {icon && <Icon icon={icon} color={color} size="sm" />}
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -28,6 +28,7 @@ export function Badge({ label, color = 'textSecondary', icon }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   badge: {
     paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.xs,
