@@ -14,5 +14,6 @@ export async function fetchCards(
   const snapshot = await awaitResponse(
     getDocs(query(cards, where('localMonth', '==', localMonth))),
   );
-  return snapshot.docs.map((document) => cardSchema.parse(document.data()));
+  // A document that this release cannot parse stays on the server and must not stall the sync.
+  return snapshot.docs.flatMap((document) => cardSchema.safeParse(document.data()).data ?? []);
 }

@@ -7,5 +7,6 @@ import { awaitResponse } from './request';
 
 export async function fetchGoals({ firestore }: FirebaseClient, userId: string): Promise<Goal[]> {
   const snapshot = await awaitResponse(getDocs(collection(firestore, 'users', userId, 'goals')));
-  return snapshot.docs.map((document) => goalSchema.parse(document.data()));
+  // A document that this release cannot parse stays on the server and must not stall the sync.
+  return snapshot.docs.flatMap((document) => goalSchema.safeParse(document.data()).data ?? []);
 }
