@@ -1,6 +1,7 @@
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
 import {
+  selectDeletedMeasurementIds,
   selectHistories,
   selectPendingMeasurements,
   type MeasurementHistories,
@@ -24,13 +25,19 @@ const MeasurementsContext = createContext<MeasurementsState | null>(null);
 export function MeasurementsProvider({ children }: PropsWithChildren): ReactNode {
   const measurements = useSessionValue(({ cache }) => cache.measurements.value);
   const outboxItems = useSessionValue(({ outbox }) => outbox.items);
+  // A string compares by value, so other outbox changes do not recompute the histories.
+  const joinedDeletedIds = selectDeletedMeasurementIds(outboxItems).join(',');
+  const histories = useMemo(
+    () => selectHistories(measurements ?? [], joinedDeletedIds.split(',')),
+    [measurements, joinedDeletedIds],
+  );
   const state = useMemo(
     () => ({
       isLoading: measurements === undefined,
-      histories: selectHistories(measurements ?? [], outboxItems),
+      histories,
       pendingMeasurements: selectPendingMeasurements(measurements ?? [], outboxItems),
     }),
-    [measurements, outboxItems],
+    [measurements, histories, outboxItems],
   );
 
   return <MeasurementsContext value={state}>{children}</MeasurementsContext>;

@@ -1,11 +1,21 @@
 import { group } from 'd3-array';
 import { z } from 'zod';
 
-import { changeCursorSchema, type ChangeCursor, type Changes } from '@/firebase/changes';
+import {
+  changeCursorSchema,
+  rawDocumentSchema,
+  type ChangeCursor,
+  type Changes,
+  type RawDocument,
+} from '@/firebase/changes';
 
 import type { UserStorage } from './UserStorage';
 
-const checkpointSchema = z.object({ cursor: changeCursorSchema.nullable(), shardCount: z.int() });
+const shardSchema = z.array(rawDocumentSchema);
+const checkpointSchema = z.object({
+  cursor: changeCursorSchema.nullable(),
+  shardKeys: z.array(z.string()),
+});
 
 interface Options<Document> {
   storage: UserStorage;
@@ -15,53 +25,79 @@ interface Options<Document> {
 }
 
 /** Spreads UUIDs over 256 rows, because Android cannot read an AsyncStorage row above about 2 MB. */
-function getShardKey({ id }: { id: string }): string {
+function getShardKey({ id }: RawDocument): string {
   return id.slice(-2);
 }
 
-/** The local copy of a collection that is downloaded incrementally. */
-export class CollectionCache<Document extends { id: string }> {
+/**
+ * The local copy of a collection that is downloaded incrementally. Documents are stored unparsed,
+ * because they are not downloaded again and a later release may understand more of them.
+ */
+export class CollectionCache<Document> {
   /** Includes tombstones. Undefined until the first download. */
   value: readonly Document[] | undefined;
+  /** The documents that are missing from `value` because they do not match the schema. */
+  unparsableCount = 0;
 
   private readonly options: Options<Document>;
+  private readonly entriesById = new Map<string, { raw: RawDocument; parsed?: Document }>();
+  private readonly dirtyShardKeys = new Set<string>();
   private cursor: ChangeCursor | null = null;
+  /** Undefined while there is no valid checkpoint. */
+  private persistedCursor: ChangeCursor | null | undefined;
 
   constructor(options: Options<Document>) {
     this.options = options;
   }
 
   async load(): Promise<void> {
-    const { storage, name, schema } = this.options;
+    const { storage, name } = this.options;
     const checkpoint = await storage.readRow(`cache/${name}/checkpoint`, checkpointSchema);
-    const shards = await storage.readRows(`cache/${name}/shard/`, z.array(schema));
-    if (checkpoint || shards.length > 0) this.value = shards.flat();
+    const documents = (await storage.readRows(`cache/${name}/shard/`, shardSchema)).flat();
+    if (checkpoint || documents.length > 0) this.mergeDocuments(documents);
+
     // Without a cursor, the next download restores a missing or corrupt shard from the server.
-    this.cursor = checkpoint?.shardCount === shards.length ? checkpoint.cursor : null;
+    const loadedShardKeys = new Set(documents.map(getShardKey));
+    if (checkpoint?.shardKeys.every((shardKey) => loadedShardKeys.has(shardKey))) {
+      this.cursor = checkpoint.cursor;
+      this.persistedCursor = checkpoint.cursor;
+    }
   }
 
   async download(): Promise<void> {
-    const { storage, name, schema, fetchChanges } = this.options;
-    const changes = await fetchChanges(this.cursor);
-    if (this.value && changes.documents.length === 0) return;
+    const { documents, cursor } = await this.options.fetchChanges(this.cursor);
+    const changedDocuments = documents.filter(
+      ({ id, updatedAt }) => updatedAt !== this.entriesById.get(id)?.raw.updatedAt,
+    );
+    if (!this.value || changedDocuments.length > 0) this.mergeDocuments(changedDocuments);
+    for (const document of changedDocuments) this.dirtyShardKeys.add(getShardKey(document));
+    this.cursor = cursor;
+  }
 
-    const changedDocuments = z.array(schema).parse(changes.documents);
-    const allVersions = [...(this.value ?? []), ...changedDocuments];
-    const documents = [...new Map(allVersions.map((document) => [document.id, document])).values()];
+  async persist(): Promise<void> {
+    if (this.dirtyShardKeys.size === 0 && this.cursor === this.persistedCursor) return;
+    const { storage, name } = this.options;
+    const documents = [...this.entriesById.values()].map(({ raw }) => raw);
     const shards = group(documents, getShardKey);
-    const changedShardKeys = [...new Set(changedDocuments.map(getShardKey))];
 
+    await storage.writeRows(
+      [...this.dirtyShardKeys].map((key) => [`cache/${name}/shard/${key}`, shards.get(key)]),
+    );
     // The checkpoint is written last, so an interrupted write is repeated by the next download.
-    if (changedShardKeys.length > 0) {
-      await storage.writeRows(
-        changedShardKeys.map((key) => [`cache/${name}/shard/${key}`, shards.get(key)]),
-      );
-    }
     await storage.writeRow(`cache/${name}/checkpoint`, {
-      cursor: changes.cursor,
-      shardCount: shards.size,
+      cursor: this.cursor,
+      shardKeys: [...shards.keys()],
     });
-    this.cursor = changes.cursor;
-    this.value = documents;
+    this.dirtyShardKeys.clear();
+    this.persistedCursor = this.cursor;
+  }
+
+  private mergeDocuments(documents: RawDocument[]): void {
+    for (const raw of documents) {
+      this.entriesById.set(raw.id, { raw, parsed: this.options.schema.safeParse(raw).data });
+    }
+    const entries = [...this.entriesById.values()];
+    this.value = entries.map(({ parsed }) => parsed).filter((parsed) => parsed !== undefined);
+    this.unparsableCount = entries.filter(({ raw, parsed }) => !parsed && !raw.deleted).length;
   }
 }

@@ -1,18 +1,28 @@
 import pLimit from 'p-limit';
 
+import { signOutUser } from '@/firebase/authState';
+import { updateProfile } from '@/firebase/profiles';
 import { getRejectionReason } from '@/logic/rejection';
 import type { Services } from '@/services/services';
 
+import { coalesceCalls } from './coalesceCalls';
 import { CACHE_NAMES, createLocalCache, type CacheName, type LocalCache } from './localCache';
 import { Outbox } from './Outbox';
-import type { OutboxItem } from './outboxItem';
-import { sendOperation } from './sendOperation';
+import { RetryTimer } from './RetryTimer';
+import { retryItemsAllowedByPro, sendOutboxItems } from './sendOutboxItems';
+import { SessionGuard } from './SessionGuard';
 import { UserStorage } from './UserStorage';
 
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
+export type SyncServices = Pick<
+  Services,
+  'firebase' | 'storage' | 'network' | 'clock' | 'mediaStore'
+>;
 
-export type SyncServices = Pick<Services, 'firebase' | 'storage' | 'network' | 'clock'>;
+/** Like `Promise.all`, but rejects only after every promise has settled. */
+async function waitForAll(promises: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+}
 
 /** One signed-in user's local data, kept in sync with the server. */
 export class UserSession {
@@ -22,49 +32,59 @@ export class UserSession {
   readonly outbox: Outbox;
   isLoaded = false;
   isOnline = true;
+  hasLoadFailed = false;
+  /** True from a transient failure until a whole sync succeeds. */
   hasSyncFailed = false;
+  /** True while downloaded data is in memory only, because the device could not store it. */
+  hasPersistFailed = false;
 
   private readonly services: SyncServices;
+  private readonly guard: SessionGuard;
   private readonly listeners = new Set<() => void>();
-  private readonly runFlush = pLimit(1);
-  private readonly runDownload = pLimit(1);
-  private isActive = false;
-  private retryDelayMs = MIN_RETRY_DELAY_MS;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly enqueueDownload = pLimit(1);
+  private readonly retryTimer = new RetryTimer(() => void this.sync());
   private unsubscribeFromNetwork: (() => void) | undefined;
 
   constructor(services: SyncServices, userId: string) {
     this.services = services;
     this.userId = userId;
-    this.storage = new UserStorage(services.storage, userId);
+    this.guard = new SessionGuard(services.firebase, userId);
+    this.storage = new UserStorage(services.storage, userId, () => this.notifyListeners());
     this.cache = createLocalCache(services.firebase, services.clock, this.storage, userId);
     this.outbox = new Outbox(this.storage, () => this.handleOutboxChange());
   }
 
-  /** Loads the stored data, then syncs in the background. */
+  /** Loads the stored data, then syncs in the background. Never rejects. */
   async start(): Promise<void> {
-    this.isActive = true;
-    await Promise.all([this.outbox.load(), ...CACHE_NAMES.map((name) => this.cache[name].load())]);
-    if (!this.isActive) return;
-    this.isLoaded = true;
-    this.notifyListeners();
-    this.unsubscribeFromNetwork = this.services.network.subscribe((isOnline) => {
-      this.isOnline = isOnline;
-      this.notifyListeners();
-      void this.sync();
-    });
+    this.guard.isActive = true;
+    this.unsubscribeFromNetwork = this.services.network.subscribe((isOnline) =>
+      this.handleNetworkChange(isOnline),
+    );
+    await this.load();
+    void this.sync();
   }
 
   stop(): void {
-    this.isActive = false;
-    clearTimeout(this.retryTimer);
+    this.guard.isActive = false;
+    this.retryTimer.cancel();
     this.unsubscribeFromNetwork?.();
   }
 
-  /** Stops the session, waits for its writes to end, and removes every stored row of the user. */
+  /** Stops the session and removes the user's files and rows for good. */
   async deleteLocalData(): Promise<void> {
     this.stop();
-    await this.runFlush(() => this.runDownload(() => this.storage.removeAllRows()));
+    // The rows go last: as long as they exist, a later start completes the removal.
+    await this.services.mediaStore.deleteUserFiles(this.userId);
+    await this.storage.removeAllRows();
+  }
+
+  /** Removes the local data of an account that the server has deleted, and signs out. */
+  async closeDeletedAccount(): Promise<void> {
+    try {
+      await this.deleteLocalData();
+    } finally {
+      if (this.guard.isCurrentUser()) await signOutUser(this.services.firebase);
+    }
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -72,80 +92,119 @@ export class UserSession {
     return () => this.listeners.delete(listener);
   };
 
-  /** Sends the outbox and downloads all changes. Never rejects: a failure schedules a retry. */
-  sync(): Promise<void> {
-    return this.runWithRetry(() => Promise.all([this.flush(), this.download(CACHE_NAMES)]));
-  }
+  /** Repeats a failed load, sends the outbox and downloads all changes. Never rejects. */
+  sync = coalesceCalls(async () => {
+    await this.load();
+    if (!this.canSync()) return;
+    this.retryTimer.cancel();
+    await Promise.allSettled([
+      this.flush(),
+      this.download(CACHE_NAMES).then(() => this.runWithRetry(() => this.updateTimeZone())),
+    ]);
+    // Any failure since the start of this run, in this run or not, has scheduled the timer.
+    if (!this.retryTimer.isScheduled) this.clearFailure();
+  });
 
-  /** Resolves when no item is left to send. Rejects on a transient failure. */
-  flush(): Promise<void> {
-    return this.runFlush(async () => {
-      for (
-        let item = this.outbox.findNextItemToSend();
-        item;
-        item = this.outbox.findNextItemToSend()
-      ) {
-        await this.deliverItem(item);
-      }
-    });
-  }
+  /**
+   * Resolves when no item is left to send; a rejected item stays in the outbox. Rejects on a
+   * transient failure, after scheduling a retry.
+   */
+  flush = coalesceCalls(() =>
+    this.runWithRetry(() =>
+      sendOutboxItems({
+        firebase: this.services.firebase,
+        outbox: this.outbox,
+        guard: this.guard,
+        download: (names) => this.download(names),
+      }),
+    ),
+  );
 
-  /** Updates the named caches from the server. Rejects when the server is unreachable. */
+  /** Updates the named caches from the server. Rejects on a failure, after scheduling a retry. */
   download(names: readonly CacheName[]): Promise<void> {
-    return this.runDownload(async () => {
-      this.assertActive();
-      const results = await Promise.allSettled(
+    return this.enqueueDownload(() => this.runWithRetry(() => this.downloadCaches(names)));
+  }
+
+  private readonly load = coalesceCalls(async () => {
+    if (this.isLoaded) return;
+    const results = await Promise.allSettled([
+      this.outbox.load(),
+      this.storage.loadCorruptRows(),
+      ...CACHE_NAMES.map((name) => this.cache[name].load()),
+    ]);
+    this.isLoaded = results.every(({ status }) => status === 'fulfilled');
+    this.hasLoadFailed = !this.isLoaded;
+    this.notifyListeners();
+  });
+
+  private async downloadCaches(names: readonly CacheName[]): Promise<void> {
+    await this.guard.authenticate();
+    try {
+      await waitForAll(
         names.map((name) => this.cache[name].download().then(() => this.notifyListeners())),
       );
-      const failure = results.find((result) => result.status === 'rejected');
-      if (failure) throw failure.reason;
-    });
-  }
-
-  private async deliverItem(item: OutboxItem): Promise<void> {
-    this.assertActive();
-    let staleCacheNames: CacheName[];
-    try {
-      staleCacheNames = await sendOperation(this.services.firebase, item.operation);
-    } catch (error) {
-      this.assertActive();
-      const rejectionReason = getRejectionReason(error);
-      if (rejectionReason === null) throw error;
-      return this.outbox.writeItem({ ...item, rejectionReason });
+    } finally {
+      // After a stop, the rows may belong to a newer session of the same user.
+      if (this.guard.isActive) await this.persistCaches();
     }
-    // The item stays until the cache holds its effect, so the change is visible throughout.
-    await this.download(staleCacheNames);
-    await this.outbox.remove(item.id);
+    this.guard.assertActive();
+    if (names.includes('entitlement')) {
+      await retryItemsAllowedByPro(this.outbox, this.cache.entitlement.value ?? null);
+    }
   }
 
-  private async runWithRetry(task: () => Promise<unknown>): Promise<void> {
-    if (!this.isOnline) return;
-    clearTimeout(this.retryTimer);
+  private async persistCaches(): Promise<void> {
+    const results = await Promise.allSettled(CACHE_NAMES.map((name) => this.cache[name].persist()));
+    this.hasPersistFailed = results.some(({ status }) => status === 'rejected');
+    this.notifyListeners();
+  }
+
+  /** The server takes today's date, for the daily limit, from the profile's time zone. */
+  private async updateTimeZone(): Promise<void> {
+    const profile = this.cache.profile.value;
+    const timeZone = this.services.clock.getTimeZone();
+    if (!profile || profile.timeZone === timeZone) return;
+    await updateProfile(this.services.firebase, this.userId, { timeZone });
+    await this.download(['profile']);
+  }
+
+  /** Rethrows a failure of `task` after scheduling a whole sync. */
+  private async runWithRetry(task: () => Promise<void>): Promise<void> {
     try {
       await task();
-      this.hasSyncFailed = false;
-      this.retryDelayMs = MIN_RETRY_DELAY_MS;
-    } catch {
-      if (!this.isActive) return;
-      this.hasSyncFailed = true;
-      clearTimeout(this.retryTimer);
-      this.retryTimer = setTimeout(() => void this.sync(), this.retryDelayMs);
-      this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    } catch (error) {
+      if (getRejectionReason(error) === 'account_deleted') await this.closeDeletedAccount();
+      this.guard.handleRequestError(error);
+      if (this.guard.isActive) {
+        this.hasSyncFailed = true;
+        this.retryTimer.schedule();
+        this.notifyListeners();
+      }
+      throw error;
     }
+  }
+
+  private clearFailure(): void {
+    this.hasSyncFailed = false;
+    this.retryTimer.resetDelay();
     this.notifyListeners();
+  }
+
+  private handleNetworkChange(isOnline: boolean): void {
+    if (isOnline === this.isOnline) return;
+    this.isOnline = isOnline;
+    this.clearFailure();
+    void this.sync();
   }
 
   private handleOutboxChange(): void {
     this.notifyListeners();
-    if (this.isLoaded && this.outbox.findNextItemToSend())
-      void this.runWithRetry(() => this.flush());
+    // A failed flush needs no handler here: it sets `hasSyncFailed` and schedules its own retry.
+    if (this.canSync() && this.outbox.findNextItemToSend()) void Promise.allSettled([this.flush()]);
   }
 
-  /** Requests carry the current user's token, so none may start after an account switch. */
-  private assertActive(): void {
-    if (!this.isActive || this.services.firebase.auth.currentUser?.uid !== this.userId) {
-      throw new Error(`The session of userId ${this.userId} has ended`);
-    }
+  private canSync(): boolean {
+    return this.guard.isActive && this.isLoaded && this.isOnline;
   }
 
   private notifyListeners(): void {

@@ -5,7 +5,8 @@ import type { UserStorage } from './UserStorage';
 interface Options<Value> {
   storage: UserStorage;
   name: string;
-  schema: z.ZodType<Value>;
+  /** Parses the stored row. An output of undefined counts as not downloaded. */
+  schema: z.ZodType<Value | undefined>;
   fetchValue(): Promise<Value>;
 }
 
@@ -15,6 +16,7 @@ export class ValueCache<Value> {
   value: Value | undefined;
 
   private readonly options: Options<Value>;
+  private isDirty = false;
 
   constructor(options: Options<Value>) {
     this.options = options;
@@ -26,10 +28,16 @@ export class ValueCache<Value> {
   }
 
   async download(): Promise<void> {
-    const { storage, name, fetchValue } = this.options;
-    const value = await fetchValue();
+    const value = await this.options.fetchValue();
     if (JSON.stringify(value) === JSON.stringify(this.value)) return;
-    await storage.writeRow(`cache/${name}`, value);
     this.value = value;
+    this.isDirty = true;
+  }
+
+  async persist(): Promise<void> {
+    if (!this.isDirty) return;
+    const { storage, name } = this.options;
+    await storage.writeRow(`cache/${name}`, this.value);
+    this.isDirty = false;
   }
 }

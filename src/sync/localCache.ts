@@ -16,6 +16,7 @@ import { workoutLogSchema, workoutSchema, type Workout, type WorkoutLog } from '
 import type { Clock } from '@/services/clock';
 
 import { CollectionCache } from './CollectionCache';
+import { assertAccountExists } from './deletedAccounts';
 import type { UserStorage } from './UserStorage';
 import { ValueCache } from './ValueCache';
 
@@ -41,6 +42,9 @@ export const CACHE_NAMES: readonly CacheName[] = [
   'workoutLogs',
 ];
 
+/** A stored "no profile" loads as unknown: setup may have been completed since, on any device. */
+const storedProfileSchema = profileSchema.nullable().transform((profile) => profile ?? undefined);
+
 export function createLocalCache(
   firebase: FirebaseClient,
   clock: Clock,
@@ -49,13 +53,13 @@ export function createLocalCache(
 ): LocalCache {
   function createValueCache<Value>(
     name: CacheName,
-    schema: z.ZodType<Value>,
+    schema: z.ZodType<Value | undefined>,
     fetchValue: () => Promise<Value>,
   ): ValueCache<Value> {
     return new ValueCache({ storage, name, schema, fetchValue });
   }
 
-  function createCollectionCache<Document extends { id: string }>(
+  function createCollectionCache<Document>(
     name: IncrementalCollectionName,
     schema: z.ZodType<Document>,
   ): CollectionCache<Document> {
@@ -63,8 +67,15 @@ export function createLocalCache(
       storage,
       name,
       schema,
-      fetchChanges: (cursor) => fetchChanges(firebase, userId, name, cursor),
+      fetchChanges: (cursor) => fetchChanges(firebase, userId, name, cursor, clock.getNow()),
     });
+  }
+
+  // A deletion request is written before the profile is removed, so it is read after the profile.
+  async function fetchAccountProfile(): Promise<Profile | null> {
+    const profile = await fetchProfile(firebase, userId);
+    await assertAccountExists(firebase, userId);
+    return profile;
   }
 
   function fetchCurrentMonthCards(): Promise<CardDocument[]> {
@@ -73,9 +84,7 @@ export function createLocalCache(
   }
 
   return {
-    profile: createValueCache('profile', profileSchema.nullable(), () =>
-      fetchProfile(firebase, userId),
-    ),
+    profile: createValueCache<Profile | null>('profile', storedProfileSchema, fetchAccountProfile),
     entitlement: createValueCache('entitlement', entitlementSchema.nullable(), () =>
       fetchEntitlement(firebase, userId),
     ),

@@ -20,22 +20,21 @@ export interface PendingMeasurement extends MeasurementInput {
   rejectionReason: RejectionReason | null;
 }
 
-function getUnsentOperations(items: readonly OutboxItem[]): Operation[] {
-  return items.filter((item) => item.rejectionReason === null).map((item) => item.operation);
-}
-
-function getDeletedMeasurementIds(items: readonly OutboxItem[]): Set<string> {
-  const deletions = getUnsentOperations(items).filter(
-    (operation) => operation.type === 'deleteMeasurement',
-  );
-  return new Set(deletions.map(({ request }) => request.id));
+/** Returns the ids of the measurements that unsent operations delete or replace. */
+export function selectDeletedMeasurementIds(items: readonly OutboxItem[]): string[] {
+  return items.flatMap(({ operation, rejectionReason }) => {
+    if (rejectionReason !== null) return [];
+    if (operation.type === 'deleteMeasurement') return operation.request.id;
+    if (operation.type === 'saveMeasurement') return operation.request.replacedMeasurementId ?? [];
+    return [];
+  });
 }
 
 export function selectHistories(
   measurements: readonly Measurement[],
-  items: readonly OutboxItem[],
+  deletedMeasurementIds: readonly string[],
 ): MeasurementHistories {
-  const deletedIds = getDeletedMeasurementIds(items);
+  const deletedIds = new Set(deletedMeasurementIds);
   const remaining = measurements.filter(({ id, deleted }) => !deleted && !deletedIds.has(id));
   const histories: MeasurementHistories = { standing: [], approach: [], reach: [], sprint10: [] };
   for (const measurement of recomputePRs(remaining))
@@ -47,7 +46,7 @@ export function selectPendingMeasurements(
   measurements: readonly Measurement[],
   items: readonly OutboxItem[],
 ): PendingMeasurement[] {
-  const deletedIds = getDeletedMeasurementIds(items);
+  const deletedIds = new Set(selectDeletedMeasurementIds(items));
   const pendingMeasurements: PendingMeasurement[] = [];
   for (const { id: outboxItemId, operation, rejectionReason } of items) {
     if (operation.type !== 'saveMeasurement') continue;
@@ -66,11 +65,21 @@ export function selectPendingMeasurements(
   return pendingMeasurements.sort(compareByMeasuredAt);
 }
 
-/** Returns the last version of each document in `versions`, unless that version is a tombstone. */
-function getLatestVersions<Document extends { id: string; deleted: boolean }>(
-  versions: Document[],
+/**
+ * Returns the last version of each document, unless that version is a tombstone. A rejected save
+ * stays visible until the user discards it; a rejected deletion hides nothing.
+ */
+function applyUnsentVersions<Document extends { id: string; deleted: boolean }>(
+  documents: readonly Document[],
+  items: readonly OutboxItem[],
+  getVersion: (operation: Operation) => Document | null,
 ): Document[] {
-  const latestById = new Map(versions.map((document) => [document.id, document]));
+  const latestById = new Map(documents.map((document) => [document.id, document]));
+  for (const { operation, rejectionReason } of items) {
+    const version = getVersion(operation);
+    if (!version || (version.deleted && rejectionReason !== null)) continue;
+    latestById.set(version.id, version);
+  }
   return [...latestById.values()].filter(({ deleted }) => !deleted);
 }
 
@@ -78,8 +87,9 @@ export function selectWorkouts(
   workouts: readonly Workout[],
   items: readonly OutboxItem[],
 ): Workout[] {
-  const saves = getUnsentOperations(items).filter((operation) => operation.type === 'saveWorkout');
-  return getLatestVersions([...workouts, ...saves.map(({ workout }) => workout)]);
+  return applyUnsentVersions(workouts, items, (operation) =>
+    operation.type === 'saveWorkout' ? operation.workout : null,
+  );
 }
 
 /** Returns the logs in chronological order. */
@@ -87,10 +97,7 @@ export function selectWorkoutLogs(
   logs: readonly WorkoutLog[],
   items: readonly OutboxItem[],
 ): WorkoutLog[] {
-  const saves = getUnsentOperations(items).filter(
-    (operation) => operation.type === 'saveWorkoutLog',
-  );
-  return getLatestVersions([...logs, ...saves.map(({ workoutLog }) => workoutLog)]).sort(
-    (first, second) => first.performedAt - second.performedAt,
-  );
+  return applyUnsentVersions(logs, items, (operation) =>
+    operation.type === 'saveWorkoutLog' ? operation.workoutLog : null,
+  ).sort((first, second) => first.performedAt - second.performedAt);
 }

@@ -27,3 +27,16 @@ export const outboxItemSchema = z.object({
   rejectionReason: rejectionReasonSchema.nullable(),
 });
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
+
+/** Returns the path, under the user's document, of the document that `operation` writes. */
+export function getDocumentPath(operation: Operation): string {
+  switch (operation.type) {
+    case 'saveMeasurement':
+    case 'deleteMeasurement':
+      return `measurements/${operation.request.id}`;
+    case 'saveWorkout':
+      return `workouts/${operation.workout.id}`;
+    case 'saveWorkoutLog':
+      return `workoutLogs/${operation.workoutLog.id}`;
+  }
+}

@@ -1,25 +1,40 @@
 import { callFunction } from '@/firebase/callFunction';
 import type { FirebaseClient } from '@/firebase/client';
 import { writeWorkout, writeWorkoutLog } from '@/firebase/workouts';
+import { RejectionError, type RejectionReason } from '@/logic/rejection';
 
 import type { CacheName } from './localCache';
 import type { Operation } from './outboxItem';
 
-/** Sends `operation` and returns the names of the caches that it made stale. */
-export async function sendOperation(
-  firebase: FirebaseClient,
-  operation: Operation,
-): Promise<CacheName[]> {
+export const AFFECTED_CACHE_NAMES: Record<Operation['type'], CacheName[]> = {
+  saveMeasurement: ['measurements', 'goals'],
+  deleteMeasurement: ['measurements', 'goals'],
+  saveWorkout: ['workouts'],
+  saveWorkoutLog: ['workoutLogs'],
+};
+
+function sendRequest(firebase: FirebaseClient, operation: Operation): Promise<unknown> {
   switch (operation.type) {
     case 'saveMeasurement':
     case 'deleteMeasurement':
-      await callFunction(firebase, operation.type, operation.request);
-      return ['measurements', 'goals'];
+      return callFunction(firebase, operation.type, operation.request);
     case 'saveWorkout':
-      await writeWorkout(firebase, operation.workout);
-      return ['workouts'];
+      return writeWorkout(firebase, operation.workout);
     case 'saveWorkoutLog':
-      await writeWorkoutLog(firebase, operation.workoutLog);
-      return ['workoutLogs'];
+      return writeWorkoutLog(firebase, operation.workoutLog);
+  }
+}
+
+/** Returns why the server rejected `operation`, or null when it applied it. Throws on a transient failure. */
+export async function sendOperation(
+  firebase: FirebaseClient,
+  operation: Operation,
+): Promise<RejectionReason | null> {
+  try {
+    await sendRequest(firebase, operation);
+    return null;
+  } catch (error) {
+    if (error instanceof RejectionError) return error.reason;
+    throw error;
   }
 }

@@ -1,10 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useEntitlementSync } from '@/hooks/account/useEntitlementSync';
+
 export const unstable_settings = { anchor: '(tabs)' };
 
 /** Every screen in this group has a signed-in user with a profile. */
 export default function AthleteLayout(): ReactNode {
+  useEntitlementSync();
+
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

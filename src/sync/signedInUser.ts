@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { subscribeToAuthUser, type AuthUser } from '@/firebase/authState';
+import type { KeyValueStorage, Services } from '@/services/services';
+
+import { parseRow, serializeRow } from './storedRow';
+
+const SIGNED_IN_USER_KEY = 'leapmark-signed-in-user';
+const RESTORE_TIMEOUT_MS = 1000;
+
+const authUserSchema = z.object({ id: z.string(), email: z.string() });
+
+async function readSignedInUser(storage: KeyValueStorage): Promise<AuthUser | undefined> {
+  const [entry] = await storage.multiGet([SIGNED_IN_USER_KEY]);
+  const text = entry?.[1];
+  return text ? parseRow(text, authUserSchema)?.data : undefined;
+}
+
+function writeSignedInUser(storage: KeyValueStorage, user: AuthUser | null): Promise<void> {
+  return user
+    ? storage.multiSet([[SIGNED_IN_USER_KEY, serializeRow(user)]])
+    : storage.multiRemove([SIGNED_IN_USER_KEY]);
+}
+
+function logStorageError(error: unknown): void {
+  console.warn(`Access to row ${SIGNED_IN_USER_KEY} failed`, error);
+}
+
+/**
+ * Like `subscribeToAuthUser`, but reports the last signed-in user when Firebase Auth is slow to
+ * start. Auth first reloads that user, which takes 60 s on a connection that carries no data.
+ */
+export function subscribeToSignedInUser(
+  { firebase, storage }: Pick<Services, 'firebase' | 'storage'>,
+  listener: (user: AuthUser | null) => void,
+): () => void {
+  let isWaitingForAuth = true;
+
+  async function reportStoredUser(): Promise<void> {
+    const user = await readSignedInUser(storage);
+    if (user && isWaitingForAuth) listener(user);
+  }
+  const timer = setTimeout(() => reportStoredUser().catch(logStorageError), RESTORE_TIMEOUT_MS);
+
+  function stopWaiting(): void {
+    isWaitingForAuth = false;
+    clearTimeout(timer);
+  }
+
+  const unsubscribe = subscribeToAuthUser(firebase, (user) => {
+    stopWaiting();
+    writeSignedInUser(storage, user).catch(logStorageError);
+    listener(user);
+  });
+  return () => {
+    stopWaiting();
+    unsubscribe();
+  };
+}
