@@ -1,3 +1,53 @@
+import { readFileSync } from 'node:fs';
+
+import { useImperativeHandle } from 'react';
+
+import { JUMP_CLIP_PATH } from './sampleClips';
+import { createMemoryMediaStore } from '../../dev/media/memoryMediaStore';
+
+/** In tests, a video's URI is its path on disk. */
+async function openVideo(path) {
+  const bytes = new Uint8Array(readFileSync(path));
+  return {
+    size: bytes.length,
+    readBytes: async (offset, length) => bytes.slice(offset, offset + length),
+  };
+}
+
+/** A test reports camera events through `previewProps`, and ends a recording through `recording`. */
+function createTestCamera() {
+  const recorder = {
+    recordVideo: (maxDurationS, onStart) =>
+      new Promise((resolve, reject) => {
+        camera.recording = { resolve, reject };
+        onStart();
+      }),
+    stopRecording: async () => camera.recording.resolve(JUMP_CLIP_PATH),
+  };
+  const camera = {
+    previewProps: null,
+    recording: null,
+    requestPermission: jest.fn().mockResolvedValue(true),
+    Preview(props) {
+      useImperativeHandle(props.ref, () => {
+        camera.previewProps = props;
+        return recorder;
+      });
+      return null;
+    },
+  };
+  return camera;
+}
+
 export function createTestMediaServices() {
-  return {};
+  return {
+    camera: createTestCamera(),
+    gallery: { pickVideo: jest.fn().mockResolvedValue({ status: 'cancelled' }) },
+    images: {
+      extractStill: jest.fn().mockResolvedValue('file:///still.jpg'),
+      captureCard: jest.fn().mockResolvedValue('file:///card.jpg'),
+      shareImage: jest.fn().mockResolvedValue(undefined),
+    },
+    mediaStore: createMemoryMediaStore(openVideo),
+  };
 }

@@ -1,0 +1,30 @@
+import { useEffect, useRef } from 'react';
+
+import { logMediaError } from '@/services/media/logMediaError';
+import { useServices } from '@/store/ServicesContext';
+import { useSession, useSessionValue } from '@/store/SessionContext';
+
+/** Deletes the videos that a killed app left behind, and the images of removed measurements. */
+export function useMediaCleanup(): void {
+  const { mediaStore } = useServices();
+  const { userId } = useSession();
+  const measurements = useSessionValue(({ cache }) => cache.measurements.value);
+  const outboxItems = useSessionValue(({ outbox }) => outbox.items);
+  const previousQueuedIdsRef = useRef<string[]>([]);
+
+  useEffect(() => void mediaStore.deleteTemporaryFiles().catch(logMediaError), [mediaStore]);
+
+  useEffect(() => {
+    const queuedIds = outboxItems.flatMap(({ operation }) =>
+      operation.type === 'saveMeasurement' ? operation.request.id : [],
+    );
+    // A delivered item leaves the outbox only after the cache has its measurement.
+    const discardedIds = previousQueuedIdsRef.current.filter(
+      (id) => !queuedIds.includes(id) && !measurements?.some((stored) => stored.id === id),
+    );
+    previousQueuedIdsRef.current = queuedIds;
+
+    const deletedIds = (measurements ?? []).filter(({ deleted }) => deleted).map(({ id }) => id);
+    mediaStore.deleteImages(userId, new Set([...discardedIds, ...deletedIds])).catch(logMediaError);
+  }, [measurements, mediaStore, outboxItems, userId]);
+}

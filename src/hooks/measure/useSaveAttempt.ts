@@ -1,0 +1,34 @@
+import { router, useNavigation } from 'expo-router';
+
+import { openCard } from '@/hooks/card/useMakeCard';
+import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
+import { useShowToast } from '@/store/ToastContext';
+
+import type { Attempt } from './attempt';
+import { useMeasureFlow } from './useMeasureFlow';
+
+/** The screen that opens after a save. */
+export type SaveDestination = 'progress' | 'marker' | 'card' | 'unsynced';
+
+export function useSaveAttempt(attempt: Attempt): AsyncAction<[SaveDestination]> {
+  const { queue, attemptIndex, setAttemptIndex } = useMeasureFlow();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { id, measurementInput } = attempt.saveRequest;
+
+  return useAsyncAction(async (destination) => {
+    // Result still takes taps while it slides out after a save or a discard.
+    if (!navigation.isFocused()) return;
+    await queue.saveAttempt(attempt);
+
+    if (destination === 'marker') {
+      setAttemptIndex(attemptIndex + 1);
+      showToast({ message: 'Saved. Mark your next attempt.' });
+      router.dismissTo('/measure/marker');
+      return;
+    }
+    router.dismissTo({ pathname: '/progress', params: { metric: measurementInput.metric } });
+    if (destination === 'card') openCard(id);
+    if (destination === 'unsynced') router.navigate('/unsynced');
+  });
+}
