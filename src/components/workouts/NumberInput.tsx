@@ -1,0 +1,107 @@
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { useColors, useStyles } from '@/store/ThemeContext';
+import {
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  typography,
+  type ThemeColors,
+} from '@/theme';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  /** What a screen reader announces. */
+  label: string;
+  unit?: string;
+  isInvalid: boolean;
+  ref?: Ref<{ focus(): void }>;
+}
+
+/** A compact number cell. Its parent shows the visible label and the error message. */
+export function NumberInput({
+  label,
+  unit,
+  isInvalid,
+  ref,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: Props): ReactNode {
+  const colors = useColors();
+  const styles = useStyles(createStyles);
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function focusInput(): void {
+    inputRef.current?.focus();
+  }
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+      style={[styles.cell, isFocused && styles.focused, isInvalid && styles.invalid]}
+    >
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        selectTextOnFocus
+        // On iOS this adds a Done button above the number pad.
+        returnKeyType="done"
+        maxLength={7}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        style={[styles.input, unit !== undefined && styles.inputBeforeUnit]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
+      />
+      {unit !== undefined && (
+        <AppText aria-hidden variant="caption" color="textSecondary" style={styles.unit}>
+          {unit}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    cell: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      borderRadius: radius.sm,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surfaceRaised,
+    },
+    focused: { borderColor: colors.accent },
+    invalid: { borderColor: colors.error },
+    input: {
+      flex: 3,
+      minWidth: 0,
+      minHeight: MIN_TOUCH_SIZE,
+      padding: 0,
+      textAlign: 'center',
+      fontFamily: typography.number.fontFamily,
+      fontSize: typography.number.fontSize,
+      color: colors.textPrimary,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    inputBeforeUnit: { flex: 2.2, textAlign: 'right' },
+    unit: { flexGrow: 1, marginTop: 2 },
+  });

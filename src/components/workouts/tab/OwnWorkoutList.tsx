@@ -1,0 +1,42 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { Card, EmptyState } from '@/components/ui';
+import { useAreWorkoutsLoading, useOwnWorkouts } from '@/hooks/workouts/useWorkouts';
+import { openWorkoutEditor } from '@/hooks/workouts/workoutNavigation';
+import { formatWorkoutSize } from '@/logic/workouts/workoutFormat';
+
+import { CardList } from '../CardList';
+import { ListSkeleton } from '../ListSkeleton';
+import { WorkoutRow } from './WorkoutRow';
+
+export function OwnWorkoutList(): ReactNode {
+  const workouts = useOwnWorkouts();
+  const isLoading = useAreWorkoutsLoading();
+
+  if (workouts.length > 0) {
+    return (
+      <CardList>
+        {workouts.map((workout) => (
+          <WorkoutRow
+            key={workout.id}
+            workout={workout}
+            subtitle={formatWorkoutSize(workout.exercises)}
+          />
+        ))}
+      </CardList>
+    );
+  }
+  if (isLoading) return <ListSkeleton label="Loading your workouts" />;
+  return (
+    <Card>
+      <EmptyState
+        icon={Dumbbell}
+        title="Build your first workout"
+        message="List your exercises once, then tick off each set as you train."
+        action={{ label: 'Create a workout', icon: Plus, onPress: () => openWorkoutEditor() }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { logDraftSchema, type LogDraft } from '@/logic/workouts/logDraft';
+import { useSession } from '@/store/SessionContext';
+
+export const DRAFT_ROW_PREFIX = 'workoutDraft/';
+
+interface StoredDrafts {
+  status: 'loading' | 'loaded' | 'unreadable';
+  drafts: LogDraft[];
+}
+
+/** Reads the logs in progress, at most one per workout, whenever the screen gains focus. */
+export function useStoredDrafts(): StoredDrafts {
+  const { storage } = useSession();
+  const [state, setState] = useState<StoredDrafts>({ status: 'loading', drafts: [] });
+  useFocusEffect(
+    useCallback(() => {
+      storage.readRows(DRAFT_ROW_PREFIX, logDraftSchema).then(
+        (drafts) => setState({ status: 'loaded', drafts }),
+        () => setState({ status: 'unreadable', drafts: [] }),
+      );
+    }, [storage]),
+  );
+  return state;
+}
