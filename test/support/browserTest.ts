@@ -17,6 +17,8 @@ export const test = baseTest.extend({
       const isProblem = ['warning', 'error'].includes(message.type());
       if (isProblem && !IGNORED_CONSOLE_PATTERN.test(message.text())) messages.push(message.text());
     });
+    // Without Metro's sockets, a file saved during a run does not reload the app.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
     await runTest(page);
     expect(messages).toEqual([]);
   },

@@ -51,6 +51,7 @@ export function findTextDefects() {
 
   for (const [lineIndex, first] of lines.entries()) {
     for (const second of lines.slice(lineIndex + 1)) {
+      if (first.element === second.element) continue;
       const left = Math.max(first.left, second.left);
       const top = Math.max(first.top, second.top);
       const isOverlapping =

@@ -14,6 +14,9 @@ import {
 import { AppText } from './AppText';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Keeps the four metric chips on one row of the narrowest phone. */
+const MAX_CHIP_FONT_SCALE = 1.2;
+
 interface Props extends Omit<TouchableProps, 'children'> {
   isSelected: boolean;
   color?: ColorToken;
@@ -32,6 +35,7 @@ export function Chip({ isSelected, color = 'accent', style, ...touchableProps }:
       {...touchableProps}
     >
       <AppText
+        maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
         variant={isSelected ? 'secondaryStrong' : 'secondary'}
         color={isSelected ? color : 'textSecondary'}
       >
@@ -49,7 +53,7 @@ const createStyles = (colors: ThemeColors) =>
       minHeight: MIN_TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.xs,
       borderRadius: radius.pill,
       borderWidth: 1,
       borderColor: colors.border,
