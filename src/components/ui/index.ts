@@ -28,3 +28,4 @@ export { Skeleton } from './Skeleton';
 export { StatTiles } from './StatTiles';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { UnsavedChangesGuard } from './UnsavedChangesGuard';
