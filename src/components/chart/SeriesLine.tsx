@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+
+import type { ChartLayout } from '@/logic/progress/chartLayout';
+
+/** The room that LineChart keeps above `maxValue`. It draws `maxValue` one point higher still. */
+const TOP_PADDING = 10;
+
+interface Props {
+  layout: ChartLayout;
+  color: string;
+}
+
+function renderNoLabel(): null {
+  return null;
+}
+
+/**
+ * The line and its area. LineChart gets coordinates instead of values, with scales of 1, so it
+ * aligns with the other layers. Its path holds NaN for a single point, which is left to the markers.
+ */
+export function SeriesLine({ layout: { points, plot, size }, color }: Props): ReactNode {
+  const firstPoint = points[0];
+  const lastPoint = points.at(-1);
+  if (!firstPoint || !lastPoint || firstPoint === lastPoint) return null;
+
+  const plotHeight = plot.bottom - plot.top;
+  return (
+    <View testID="series-line" style={[styles.layer, { top: plot.top - TOP_PADDING + 1 }]}>
+      <LineChart
+        data={points.map(({ x, y }) => ({
+          x,
+          value: plot.bottom - y,
+          labelComponent: renderNoLabel,
+        }))}
+        width={size.width}
+        height={plotHeight}
+        maxValue={plotHeight}
+        xScale={1}
+        initialSpacing={firstPoint.x}
+        // The area closes at `spacing × (data.length − 1)`, whatever the last `x` is.
+        spacing={(lastPoint.x - firstPoint.x) / (points.length - 1)}
+        yAxisExtraHeight={TOP_PADDING}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        hideDataPoints
+        disableScroll
+        // Its entry animations run on the JavaScript thread even when nothing shows them.
+        animationDuration={0}
+        color={color}
+        thickness={2.5}
+        strokeLinecap="round"
+        areaChart
+        startFillColor={color}
+        endFillColor={color}
+        startOpacity={0.3}
+        endOpacity={0}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: 0, right: 0 },
+});

@@ -1,0 +1,119 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Video from 'lucide-react-native/icons/video';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+
+import { Card, EmptyState, Skeleton } from '@/components/ui';
+import { CONNECTION_ERROR_MESSAGE } from '@/constants/errorMessages';
+import { METRIC_DISPLAY } from '@/constants/metricDisplay';
+import { useChartSize } from '@/hooks/progress/useChartSize';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { formatDayAndMonth } from '@/logic/dateFormat';
+import { getMeasurementValue, type Measurement } from '@/logic/measurement';
+import { PERIOD_LABELS } from '@/logic/progress/periods';
+import type { SeriesQuery } from '@/logic/progress/progressSeries';
+import { formatValueWithUnit } from '@/logic/valueFormat';
+import { useSession, useSessionValue } from '@/store/SessionContext';
+
+const HEADLINE_AND_LEGEND_HEIGHT = 123;
+
+/** As tall as the graph card, so that the period selector stays under the finger. */
+function PlaceholderCard(viewProps: ViewProps): ReactNode {
+  const { height } = useChartSize();
+  return <Card style={{ minHeight: height + HEADLINE_AND_LEGEND_HEIGHT }} {...viewProps} />;
+}
+
+/** Shown until the first download, with a retry while that download fails. */
+export function LoadingChart(): ReactNode {
+  const session = useSession();
+  const retry = useAsyncAction(() => session.sync());
+  const hasDownloadFailed = useSessionValue(
+    ({ cache, isOnline, hasSyncFailed }) =>
+      cache.measurements.value === undefined && (hasSyncFailed || !isOnline),
+  );
+  const { height } = useChartSize();
+
+  if (hasDownloadFailed) {
+    return (
+      <PlaceholderCard>
+        <EmptyState
+          icon={CloudOff}
+          title="Your results haven’t loaded"
+          message={CONNECTION_ERROR_MESSAGE}
+          action={{ label: 'Try again', isLoading: retry.isRunning, onPress: () => retry.run() }}
+        />
+      </PlaceholderCard>
+    );
+  }
+  return (
+    <PlaceholderCard accessible aria-busy aria-label="Loading your progress">
+      <Skeleton height={16} width={112} />
+      <Skeleton height={40} width={144} />
+      <Skeleton height={height} />
+    </PlaceholderCard>
+  );
+}
+
+interface EmptyChartProps {
+  query: SeriesQuery;
+  latestMeasurement: Measurement | undefined;
+  hasPendingResult: boolean;
+}
+
+function EmptyChartContent({
+  query,
+  latestMeasurement,
+  hasPendingResult,
+}: EmptyChartProps): ReactNode {
+  const { metric, period, today } = query;
+  const measureAction = {
+    label: 'Measure now',
+    icon: Video,
+    onPress: () => router.navigate({ pathname: '/measure/capture', params: { metric } }),
+  };
+
+  if (hasPendingResult) {
+    return (
+      <EmptyState
+        icon={Clock}
+        color={metric}
+        title="Your result is on its way"
+        message="It joins the graph as soon as Leapmark can be reached."
+      />
+    );
+  }
+  if (!latestMeasurement) {
+    return (
+      <EmptyState
+        icon={METRIC_DISPLAY[metric].icon}
+        color={metric}
+        title="Your graph starts here"
+        message={`Measure your first ${METRIC_DISPLAY[metric].name.toLowerCase()} and watch the line climb.`}
+        action={measureAction}
+      />
+    );
+  }
+  const latestValue = formatValueWithUnit(metric, getMeasurementValue(latestMeasurement));
+  const latestDate = formatDayAndMonth(latestMeasurement.localDate, today);
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      color={metric}
+      title={`Nothing in the last ${period === '1y' ? 'year' : PERIOD_LABELS[period]}`}
+      message={`Your last result was ${latestValue} on ${latestDate}.`}
+      action={measureAction}
+    />
+  );
+}
+
+/** Shown when the period has no measurement. */
+export function EmptyChart(props: EmptyChartProps): ReactNode {
+  return (
+    <PlaceholderCard>
+      <EmptyChartContent {...props} />
+    </PlaceholderCard>
+  );
+}
