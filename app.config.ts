@@ -36,7 +36,13 @@ export function createAppConfig(rootPath: string): ExpoConfig {
       // A cloud backup would copy video stills off the device.
       allowBackup: false,
       permissions: ['android.permission.CAMERA'],
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // The system photo picker needs no storage permission.
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      ],
     },
     plugins: [
       ['expo-router', { sitemap: false }],
