@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { WelcomeScreen } from '@/components/onboarding/WelcomeScreen';
 
 export default function WelcomeRoute(): ReactNode {
-  return <Screen header={<TabHeader title="Leapmark" />} />;
+  return <WelcomeScreen />;
 }

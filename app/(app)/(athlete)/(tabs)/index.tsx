@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { HomeScreen } from '@/components/home/HomeScreen';
 
 export default function HomeRoute(): ReactNode {
-  return <Screen header={<TabHeader title="Leapmark" />} />;
+  return <HomeScreen />;
 }

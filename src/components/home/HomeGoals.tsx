@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+
+import { GoalCard } from '@/components/goals/GoalCard';
+import { Card, ListRow, SectionLabel, Skeleton } from '@/components/ui';
+import { useIsGoalDataLoading } from '@/hooks/goals/useIsGoalDataLoading';
+import { useGoals } from '@/hooks/useGoals';
+
+export function HomeGoals(): ReactNode {
+  const { goals, activeGoals } = useGoals();
+  const isLoading = useIsGoalDataLoading();
+  if (isLoading) return <Skeleton height={112} />;
+
+  const hasGoals = goals.length > 0;
+  return (
+    <>
+      <SectionLabel>{activeGoals.length > 1 ? 'Your goals' : 'Your goal'}</SectionLabel>
+      {activeGoals.map((goal) => (
+        <GoalCard
+          key={goal.id}
+          goal={goal}
+          state="active"
+          onPress={() => router.navigate('/goals')}
+        />
+      ))}
+      {activeGoals.length === 0 && (
+        <Card>
+          <ListRow
+            icon={Target}
+            iconColor="success"
+            title={hasGoals ? 'Set your next goal' : 'Set a goal'}
+            subtitle="See when you’ll get there"
+            onPress={() => router.navigate(hasGoals ? '/goals' : '/goals/edit')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { AppText, FieldError, Row, TextField } from '@/components/ui';
+import { useProfileField } from '@/hooks/profile/useProfileForm';
+import { useToday } from '@/hooks/useToday';
+import { formatBirthDate, parseBirthDate } from '@/logic/onboarding/birthDate';
+import { spacing } from '@/theme';
+
+/** Day, month and year each have a field, so the entry does not depend on a region's date order. */
+export function BirthDateField(): ReactNode {
+  const { value, errorMessage, onChange } = useProfileField('birthDate');
+  const monthInputRef = useRef<TextInput>(null);
+  const yearInputRef = useRef<TextInput>(null);
+  const result = parseBirthDate(value, useToday());
+
+  function handleDayChange(day: string): void {
+    onChange({ ...value, day });
+    if (day.length === 2 && value.month === '') monthInputRef.current?.focus();
+  }
+
+  function handleMonthChange(month: string): void {
+    onChange({ ...value, month });
+    if (month.length === 2 && value.year === '') yearInputRef.current?.focus();
+  }
+
+  return (
+    <View style={styles.field}>
+      <Row>
+        <TextField
+          label="Day"
+          placeholder="DD"
+          inputMode="numeric"
+          autoComplete="birthdate-day"
+          maxLength={2}
+          value={value.day}
+          style={styles.shortInput}
+          onChangeText={handleDayChange}
+        />
+        <TextField
+          ref={monthInputRef}
+          label="Month"
+          placeholder="MM"
+          inputMode="numeric"
+          autoComplete="birthdate-month"
+          maxLength={2}
+          value={value.month}
+          style={styles.shortInput}
+          onChangeText={handleMonthChange}
+        />
+        <TextField
+          ref={yearInputRef}
+          label="Year"
+          placeholder="YYYY"
+          inputMode="numeric"
+          autoComplete="birthdate-year"
+          maxLength={4}
+          value={value.year}
+          style={styles.yearInput}
+          onChangeText={(year) => onChange({ ...value, year })}
+        />
+      </Row>
+      <FieldError message={errorMessage} />
+      {result.isValid && errorMessage === undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {formatBirthDate(result.birthDate)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  shortInput: { flex: 2 },
+  yearInput: { flex: 3 },
+});

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { KnowsJumpField } from '@/components/profile/KnowsJumpField';
+import { Button, Notice } from '@/components/ui';
+import { getRequestErrorMessage } from '@/constants/errorMessages';
+import { METRIC_DISPLAY } from '@/constants/metricDisplay';
+import { useFinishSetup } from '@/hooks/profile/useFinishSetup';
+import { useProfileFormContext } from '@/hooks/profile/useProfileForm';
+
+import { SetupStep } from './SetupStep';
+
+export function JumpStep(): ReactNode {
+  const { control, trigger } = useProfileFormContext();
+  const knowsJump = useWatch({ control, name: 'knowsJump' });
+  const finishSetup = useFinishSetup();
+
+  async function handleContinue(): Promise<void> {
+    if (knowsJump) await finishSetup.run(null);
+    else if (await trigger('knowsJump')) router.navigate('/profile-setup/estimate');
+  }
+
+  return (
+    <SetupStep
+      stepNumber={4}
+      icon={METRIC_DISPLAY.standing.icon}
+      title="Do you know your jump height?"
+      message="If not, you get a starting point to set your first goal from."
+      footer={
+        <>
+          {finishSetup.error !== null && (
+            <Notice severity="error" message={getRequestErrorMessage(finishSetup.error)} />
+          )}
+          <Button
+            label={knowsJump ? 'Finish' : 'Continue'}
+            isLoading={finishSetup.isRunning}
+            onPress={handleContinue}
+          />
+        </>
+      }
+    >
+      <KnowsJumpField />
+    </SetupStep>
+  );
+}

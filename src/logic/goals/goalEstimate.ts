@@ -1,0 +1,62 @@
+import { getDailyBests, type DailyBest } from '../dailyBests';
+import { addDays, type LocalDate } from '../dates';
+import { isTargetReached, type Goal } from '../goal';
+import type { Measurement } from '../measurement';
+import { calculateImprovement } from '../metrics';
+import { FLOAT_TOLERANCE } from '../numbers';
+import { fitTrend, MIN_TREND_DAY_COUNT } from '../trend';
+
+/** Today and the 59 dates before it. */
+export const ESTIMATE_WINDOW_DAY_COUNT = 60;
+const MAX_ESTIMATE_DAY_COUNT = 730;
+
+export type GoalEstimate =
+  | { type: 'not_enough_data'; missingDayCount: number }
+  | { type: 'not_reachable'; slopePerDay: number }
+  | { type: 'over_two_years'; slopePerDay: number }
+  | { type: 'date'; slopePerDay: number; date: LocalDate; remainingDayCount: number };
+
+/** Returns the daily bests that the estimate is based on. */
+export function getRecentDailyBests(
+  history: readonly Measurement[],
+  today: LocalDate,
+): DailyBest[] {
+  const windowStart = addDays(today, 1 - ESTIMATE_WINDOW_DAY_COUNT);
+  return getDailyBests(history.filter(({ localDate }) => localDate >= windowStart));
+}
+
+/** Returns the best value of the date of the last measurement, or null for an empty `history`. */
+export function getLatestDailyBestValue(history: readonly Measurement[]): number | null {
+  const latestDate = history.at(-1)?.localDate;
+  const [dailyBest] = getDailyBests(history.filter(({ localDate }) => localDate === latestDate));
+  return dailyBest?.value ?? null;
+}
+
+/** `history` holds all measurements of the target's metric in chronological order. */
+export function estimateGoalDate(
+  target: Pick<Goal, 'metric' | 'targetValue'>,
+  history: readonly Measurement[],
+  today: LocalDate,
+): GoalEstimate {
+  const dailyBests = getRecentDailyBests(history, today);
+  const trend = fitTrend(dailyBests);
+  const latest = dailyBests.at(-1);
+  if (!trend || !latest) {
+    return { type: 'not_enough_data', missingDayCount: MIN_TREND_DAY_COUNT - dailyBests.length };
+  }
+
+  const { slopePerDay } = trend;
+  // The measurement that achieves a goal can reach the cache before the goal's new status does.
+  if (isTargetReached(target, latest.value)) {
+    return { type: 'date', slopePerDay, date: today, remainingDayCount: 0 };
+  }
+  if (calculateImprovement(target.metric, slopePerDay, 0) <= FLOAT_TOLERANCE) {
+    return { type: 'not_reachable', slopePerDay };
+  }
+
+  const remainingDayCount = Math.ceil(
+    (target.targetValue - latest.value) / slopePerDay - FLOAT_TOLERANCE,
+  );
+  if (remainingDayCount > MAX_ESTIMATE_DAY_COUNT) return { type: 'over_two_years', slopePerDay };
+  return { type: 'date', slopePerDay, date: addDays(today, remainingDayCount), remainingDayCount };
+}

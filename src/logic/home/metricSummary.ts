@@ -1,0 +1,43 @@
+import { getDailyBests } from '../dailyBests';
+import { addDays, type LocalDate } from '../dates';
+import { getFreeWindowStart } from '../freeLimits';
+import { getLatestDailyBestValue } from '../goals/goalEstimate';
+import type { Measurement } from '../measurement';
+import { METRICS, type Metric } from '../metrics';
+import { findCurrentRecord } from '../records';
+
+const SPARKLINE_POINT_COUNT = 7;
+const PRO_SPARKLINE_DAY_COUNT = 90;
+
+export interface MetricSummary {
+  /** The best of the latest date, as on the graph. */
+  latestValue: number;
+  record: Measurement;
+  sparklineValues: number[];
+}
+
+/** Returns null for an empty `history`. The free window limits the sparkline only. */
+export function summarizeMetric(
+  history: readonly Measurement[],
+  today: LocalDate,
+  isPro: boolean,
+): MetricSummary | null {
+  const latestValue = getLatestDailyBestValue(history);
+  const record = findCurrentRecord(history);
+  if (latestValue === null || !record) return null;
+
+  const windowStart = isPro
+    ? addDays(today, 1 - PRO_SPARKLINE_DAY_COUNT)
+    : getFreeWindowStart(today);
+  const dailyBests = getDailyBests(history.filter(({ localDate }) => localDate >= windowStart));
+  const sparklineValues = dailyBests.slice(-SPARKLINE_POINT_COUNT).map(({ value }) => value);
+  return { latestValue, record, sparklineValues };
+}
+
+/** Returns the first metric that the daily limit allows, or null when it allows none. */
+export function findAvailableMetric(
+  metricsMeasuredToday: readonly Metric[],
+  isPro: boolean,
+): Metric | null {
+  return METRICS.find((metric) => isPro || !metricsMeasuredToday.includes(metric)) ?? null;
+}
