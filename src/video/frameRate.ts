@@ -1,0 +1,65 @@
+import { mean, median } from 'd3-array';
+
+import { FPS_RANGE } from '@/logic/calculation';
+import { roundHalfUp } from '@/logic/numbers';
+
+import { getFrameTimeS, type SourceVideo, type VideoTimeline } from './timeline';
+
+/** Slow motion is stored at this rate or less, so a faster file plays in real time. */
+const MAX_SLOW_MOTION_PLAYBACK_FPS = 60;
+/** Film rate, 23.976 fps, counts as the minimum of 24. */
+const MIN_FILM_FPS = 23.9;
+/** A dropped frame doubles an interval. Rounding to a coarse timescale adds at most half. */
+const DROPPED_FRAME_INTERVAL_RATIO = 1.6;
+
+/**
+ * Returns the rate of the intervals around the median. The median alone would report 200 or
+ * 300 fps for a 240 fps file with a timescale of 600, whose intervals are 2 and 3 ticks.
+ */
+export function calculatePlaybackFps(timestampsS: Float64Array): number {
+  const intervalsS = timestampsS
+    .subarray(1)
+    .map((timeS, index) => timeS - (timestampsS[index] ?? NaN));
+  const maxIntervalS = (median(intervalsS) ?? NaN) * DROPPED_FRAME_INTERVAL_RATIO;
+  return 1 / (mean(intervalsS.filter((intervalS) => intervalS <= maxIntervalS)) ?? NaN);
+}
+
+/** Returns whether the file plays slowly enough to be a slow-motion export. */
+function canBeSlowMotion({ playbackFps }: VideoTimeline): boolean {
+  return Math.round(playbackFps) <= MAX_SLOW_MOTION_PLAYBACK_FPS;
+}
+
+/** Returns the rate at which the camera took the frames, or null when only the user can know it. */
+export function detectCaptureFps({
+  timeline,
+  isRecordedInApp,
+}: Omit<SourceVideo, 'uri'>): number | null {
+  const { playbackFps, taggedCaptureFps } = timeline;
+  if (isRecordedInApp || !canBeSlowMotion(timeline)) return playbackFps;
+  if (taggedCaptureFps === null) return null;
+  // A lower tag is the requested rate, and the phone may have delivered fewer frames.
+  return Math.round(taggedCaptureFps) > MAX_SLOW_MOTION_PLAYBACK_FPS
+    ? taggedCaptureFps
+    : playbackFps;
+}
+
+/** Returns whether `captureFps` claims slow motion that the file does not confirm. */
+export function isUnverifiedSlowMotion(video: SourceVideo, captureFps: number): boolean {
+  return captureFps > video.timeline.playbackFps && captureFps !== detectCaptureFps(video);
+}
+
+/**
+ * Returns the rate, to 3 decimals, for which (frameEnd − frameStart) / fps is the real time between
+ * the two frames, also with a variable frame rate or dropped frames.
+ */
+export function calculateSubmittedFps(
+  timeline: VideoTimeline,
+  captureFps: number,
+  frameStart: number,
+  frameEnd: number,
+): number {
+  const slowMotionFactor = captureFps / timeline.playbackFps;
+  const playbackDurationS = getFrameTimeS(timeline, frameEnd) - getFrameTimeS(timeline, frameStart);
+  const fps = roundHalfUp((slowMotionFactor * (frameEnd - frameStart)) / playbackDurationS, 3);
+  return fps >= MIN_FILM_FPS ? Math.max(fps, FPS_RANGE.min) : fps;
+}
