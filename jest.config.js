@@ -32,7 +32,10 @@ function createNodeProject(displayName, testMatch) {
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform: 'web', isServer: true } },
+        {
+          caller: { name: 'metro', bundler: 'jest', platform: 'web', isServer: true },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
   };
