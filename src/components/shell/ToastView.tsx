@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Row, Touchable } from '@/components/ui';
 import { useStyles } from '@/store/ThemeContext';
 import type { Toast } from '@/store/ToastContext';
-import { BUTTON_HEIGHT, radius, spacing, type ThemeColors } from '@/theme';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, radius, spacing, type ThemeColors } from '@/theme';
 
 import { TAB_BAR_HEIGHT } from './TabBar';
+
+/** Clears the tab bar and the sync banner above it. */
+const BOTTOM_OFFSET = TAB_BAR_HEIGHT + MIN_TOUCH_SIZE + spacing.sm;
 
 interface Props {
   toast: Toast;
@@ -18,7 +21,7 @@ export function ToastView({ toast, onActionPress }: Props): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <Row style={[styles.toast, { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.lg }]}>
+    <Row style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <AppText variant="secondary" color="background" style={styles.message}>
         {toast.message}
       </AppText>
