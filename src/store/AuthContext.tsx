@@ -1,6 +1,7 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { subscribeToAuthUser, type AuthUser } from '@/firebase/authState';
+import type { AuthUser } from '@/firebase/authState';
+import { subscribeToSignedInUser } from '@/sync/signedInUser';
 
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -13,10 +14,10 @@ const AuthContext = createContext<AuthState | null>(null);
 
 /** Renders `children` once the persisted sign-in has been restored or found absent. */
 export function AuthProvider({ children }: PropsWithChildren): ReactNode {
-  const { firebase } = useServices();
+  const services = useServices();
   const [state, setState] = useState<AuthState | null>(null);
 
-  useEffect(() => subscribeToAuthUser(firebase, (user) => setState({ user })), [firebase]);
+  useEffect(() => subscribeToSignedInUser(services, (user) => setState({ user })), [services]);
 
   return state && <AuthContext value={state}>{children}</AuthContext>;
 }

@@ -26,9 +26,11 @@ export class SessionGuard {
   }
 
   assertActive(): void {
-    if (!this.isActive || !this.isCurrentUser()) {
-      throw new Error(`The session of userId ${this.userId} has ended`);
-    }
+    if (this.hasEnded()) throw new Error(`The session of userId ${this.userId} has ended`);
+  }
+
+  hasEnded(): boolean {
+    return !this.isActive || !this.isCurrentUser();
   }
 
   isCurrentUser(): boolean {

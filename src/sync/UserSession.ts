@@ -54,14 +54,13 @@ export class UserSession {
     this.outbox = new Outbox(this.storage, () => this.handleOutboxChange());
   }
 
-  /** Loads the stored data, then syncs in the background. Never rejects. */
-  async start(): Promise<void> {
+  /** Resolves after the first sync; `isLoaded` is set before it. Never rejects. */
+  start(): Promise<void> {
     this.guard.isActive = true;
     this.unsubscribeFromNetwork = this.services.network.subscribe((isOnline) =>
       this.handleNetworkChange(isOnline),
     );
-    await this.load();
-    void this.sync();
+    return this.sync();
   }
 
   stop(): void {
@@ -73,9 +72,10 @@ export class UserSession {
   /** Stops the session and removes the user's files and rows for good. */
   async deleteLocalData(): Promise<void> {
     this.stop();
-    // The rows go last: as long as they exist, a later start completes the removal.
-    await this.services.mediaStore.deleteUserFiles(this.userId);
-    await this.storage.removeAllRows();
+    await waitForAll([
+      this.storage.removeAllRows(),
+      this.services.mediaStore.deleteUserFiles(this.userId),
+    ]);
   }
 
   /** Removes the local data of an account that the server has deleted, and signs out. */
@@ -92,9 +92,9 @@ export class UserSession {
     return () => this.listeners.delete(listener);
   };
 
-  /** Repeats a failed load, sends the outbox and downloads all changes. Never rejects. */
+  /** Loads the stored data if need be, sends the outbox and downloads all changes. Never rejects. */
   sync = coalesceCalls(async () => {
-    await this.load();
+    if (!this.isLoaded) await this.load();
     if (!this.canSync()) return;
     this.retryTimer.cancel();
     await Promise.allSettled([
@@ -125,8 +125,7 @@ export class UserSession {
     return this.enqueueDownload(() => this.runWithRetry(() => this.downloadCaches(names)));
   }
 
-  private readonly load = coalesceCalls(async () => {
-    if (this.isLoaded) return;
+  private async load(): Promise<void> {
     const results = await Promise.allSettled([
       this.outbox.load(),
       this.storage.loadCorruptRows(),
@@ -135,7 +134,7 @@ export class UserSession {
     this.isLoaded = results.every(({ status }) => status === 'fulfilled');
     this.hasLoadFailed = !this.isLoaded;
     this.notifyListeners();
-  });
+  }
 
   private async downloadCaches(names: readonly CacheName[]): Promise<void> {
     await this.guard.authenticate();
@@ -144,8 +143,8 @@ export class UserSession {
         names.map((name) => this.cache[name].download().then(() => this.notifyListeners())),
       );
     } finally {
-      // After a stop, the rows may belong to a newer session of the same user.
-      if (this.guard.isActive) await this.persistCaches();
+      // After a sign-out the rows are removed, or belong to a newer session of the same user.
+      if (!this.guard.hasEnded()) await this.persistCaches();
     }
     this.guard.assertActive();
     if (names.includes('entitlement')) {

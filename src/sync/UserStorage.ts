@@ -9,13 +9,13 @@ import { parseRow, serializeRow } from './storedRow';
 const KEY_NAMESPACE = 'leapmark';
 const CORRUPT_ROW_PREFIX = 'corrupt/';
 
-/** Returns the id of each user who has rows on this device. */
-export async function listStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
-  const userIds = (await storage.getAllKeys()).flatMap((key) => {
-    const [namespace, userId] = key.split('/');
-    return namespace === KEY_NAMESPACE && userId ? [userId] : [];
+/** Removes every user's downloaded data. Outboxes, drafts and preferences stay. */
+export async function removeAllCacheRows(storage: KeyValueStorage): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter((key) => {
+    const [namespace, , rowGroup] = key.split('/');
+    return namespace === KEY_NAMESPACE && rowGroup === 'cache';
   });
-  return [...new Set(userIds)];
+  if (keys.length > 0) await storage.multiRemove(keys);
 }
 
 /**

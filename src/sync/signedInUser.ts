@@ -4,6 +4,7 @@ import { subscribeToAuthUser, type AuthUser } from '@/firebase/authState';
 import type { KeyValueStorage, Services } from '@/services/services';
 
 import { parseRow, serializeRow } from './storedRow';
+import { removeAllCacheRows } from './UserStorage';
 
 const SIGNED_IN_USER_KEY = 'leapmark-signed-in-user';
 const RESTORE_TIMEOUT_MS = 1000;
@@ -16,14 +17,21 @@ async function readSignedInUser(storage: KeyValueStorage): Promise<AuthUser | un
   return text ? parseRow(text, authUserSchema)?.data : undefined;
 }
 
-function writeSignedInUser(storage: KeyValueStorage, user: AuthUser | null): Promise<void> {
-  return user
-    ? storage.multiSet([[SIGNED_IN_USER_KEY, serializeRow(user)]])
-    : storage.multiRemove([SIGNED_IN_USER_KEY]);
+function recordSignIn(storage: KeyValueStorage, user: AuthUser): Promise<void> {
+  return storage.multiSet([[SIGNED_IN_USER_KEY, serializeRow(user)]]);
+}
+
+/**
+ * Auth also signs out by itself, without saying whether the account was deleted or its password
+ * changed. So no sign-out keeps a copy of server data, and none removes unsent data.
+ */
+async function recordSignOut(storage: KeyValueStorage): Promise<void> {
+  await storage.multiRemove([SIGNED_IN_USER_KEY]);
+  await removeAllCacheRows(storage);
 }
 
 function logStorageError(error: unknown): void {
-  console.warn(`Access to row ${SIGNED_IN_USER_KEY} failed`, error);
+  console.warn('Reading or updating the stored sign-in failed', error);
 }
 
 /**
@@ -49,7 +57,8 @@ export function subscribeToSignedInUser(
 
   const unsubscribe = subscribeToAuthUser(firebase, (user) => {
     stopWaiting();
-    writeSignedInUser(storage, user).catch(logStorageError);
+    const update = user ? recordSignIn(storage, user) : recordSignOut(storage);
+    update.catch(logStorageError);
     listener(user);
   });
   return () => {

@@ -11,7 +11,7 @@ import { formatCount } from '@/logic/valueFormat';
 import { useSession, useSessionValue } from '@/store/SessionContext';
 import { OUTBOX_ROW_PREFIX } from '@/sync/Outbox';
 
-import { DiscardButton } from './DiscardButton';
+import { ConfirmedActionButton } from './ConfirmedActionButton';
 
 type ProblemCardProps = PropsWithChildren<{ icon: LucideIcon; title: string; message: string }>;
 
@@ -69,10 +69,12 @@ export function DeviceProblemCards(): ReactNode {
       )}
       {hasCorruptRows && (
         <ProblemCard icon={FileX} {...describeCorruptRows(corruptRowNames)}>
-          <DiscardButton
+          <ConfirmedActionButton
+            label="Discard"
             title="Discard the unreadable data?"
             message="If you keep it, an update of Leapmark may be able to read it. Nothing in your account is affected."
-            onDiscard={() => session.storage.removeCorruptRows()}
+            confirmLabel="Discard for good"
+            onConfirm={() => session.storage.removeCorruptRows()}
           />
         </ProblemCard>
       )}

@@ -2,64 +2,46 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Row } from '@/components/ui';
-import { calculateDurationS } from '@/logic/calculation';
-import { getMeasurementValue, type Measurement, type MeasurementInput } from '@/logic/measurement';
-import { isBetterValue, isSprint } from '@/logic/metrics';
-import { formatFlightTime, formatValueWithUnit } from '@/logic/valueFormat';
+import type { Measurement, MeasurementInput } from '@/logic/measurement';
+import { compareResults, type ResultSummary } from '@/logic/sync/resultComparison';
 import { useStyles } from '@/store/ThemeContext';
 import { radius, spacing, type ThemeColors } from '@/theme';
 
-/** Returns the flight time of a jump or the time of a sprint. */
-export function formatDuration(input: MeasurementInput): string {
-  const durationS = calculateDurationS(input);
-  return isSprint(input.metric)
-    ? formatValueWithUnit(input.metric, durationS)
-    : formatFlightTime(durationS);
+function ResultTile({
+  label,
+  value,
+  caption,
+  isBetter,
+}: ResultSummary & { label: string }): ReactNode {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessible style={styles.tile}>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="number" color={isBetter ? 'success' : 'textPrimary'}>
+        {value}
+      </AppText>
+      {caption !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 interface Props {
   savedMeasurement: Measurement;
-  newInput: MeasurementInput;
+  pendingInput: MeasurementInput;
 }
 
-/** Compares by duration, because only the server computes the value of `newInput`. */
-export function ResultComparison({ savedMeasurement, newInput }: Props): ReactNode {
-  const styles = useStyles(createStyles);
-  const { metric } = newInput;
-  const isTie = formatDuration(newInput) === formatDuration(savedMeasurement);
-  const isBetter =
-    !isTie &&
-    isBetterValue(metric, calculateDurationS(newInput), calculateDurationS(savedMeasurement));
-  const [betterLabel, worseLabel] = isSprint(metric) ? ['Faster', 'Slower'] : ['Higher', 'Lower'];
-  const differenceLabel = isBetter ? betterLabel : worseLabel;
-  const durationLabel = isSprint(metric) ? 'over 10 m' : 'in the air';
-
+export function ResultComparison({ savedMeasurement, pendingInput }: Props): ReactNode {
+  const { saved, pending } = compareResults(savedMeasurement, pendingInput);
   return (
     <Row align="stretch">
-      <View accessible style={styles.tile}>
-        <AppText variant="caption" color="textSecondary">
-          Already saved
-        </AppText>
-        <AppText variant="number">
-          {formatValueWithUnit(metric, getMeasurementValue(savedMeasurement))}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {isSprint(metric)
-            ? durationLabel
-            : `${formatDuration(savedMeasurement)} ${durationLabel}`}
-        </AppText>
-      </View>
-      <View accessible style={styles.tile}>
-        <AppText variant="caption" color="textSecondary">
-          This one
-        </AppText>
-        <AppText variant="number" color={isBetter ? 'success' : 'textPrimary'}>
-          {isTie ? 'The same' : differenceLabel}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {`${formatDuration(newInput)} ${durationLabel}`}
-        </AppText>
-      </View>
+      <ResultTile label="Already saved" {...saved} />
+      <ResultTile label="This one" {...pending} />
     </Row>
   );
 }

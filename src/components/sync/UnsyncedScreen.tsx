@@ -22,6 +22,20 @@ import { DeviceProblemCards } from './DeviceProblemCards';
 import { RejectedItemCard } from './RejectedItemCard';
 import { WaitingItemList } from './WaitingItemList';
 
+const SYNCED_EMPTY_STATE = {
+  icon: CloudCheck,
+  color: 'success',
+  title: 'Everything is synced',
+  message: 'Your results and workouts are saved to your account.',
+  action: { label: 'Done', onPress: navigateBack },
+} as const;
+
+const INTERRUPTED_EMPTY_STATE = {
+  icon: CloudOff,
+  title: 'Nothing is waiting to sync',
+  message: 'You can measure and log workouts without a connection. They sync when it returns.',
+};
+
 export function UnsyncedScreen(): ReactNode {
   const session = useSession();
   const status = useSyncStatus();
@@ -66,17 +80,7 @@ export function UnsyncedScreen(): ReactNode {
         </>
       )}
       {!hasProblems && unsentItems.length === 0 && (
-        <EmptyState
-          icon={CloudCheck}
-          color="success"
-          title="Everything is synced"
-          message={
-            isInterrupted
-              ? 'You can measure and log workouts without a connection. They sync when it returns.'
-              : 'Your results and workouts are saved to your account.'
-          }
-          action={{ label: 'Done', onPress: navigateBack }}
-        />
+        <EmptyState {...(isInterrupted ? INTERRUPTED_EMPTY_STATE : SYNCED_EMPTY_STATE)} />
       )}
     </Screen>
   );

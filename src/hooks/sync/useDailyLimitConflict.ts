@@ -7,9 +7,9 @@ import type { OutboxItem } from '@/sync/outboxItem';
 import { useIsPro } from '../useEntitlement';
 
 interface DailyLimitConflict {
-  /** The measurement that uses up the date of `newInput`. */
+  /** The measurement that uses up the date of `pendingInput`. */
   savedMeasurement: Measurement;
-  newInput: MeasurementInput;
+  pendingInput: MeasurementInput;
   replaceSavedMeasurement(): Promise<void>;
 }
 
@@ -33,7 +33,7 @@ export function useDailyLimitConflict(item: OutboxItem): DailyLimitConflict | nu
   const request = { ...operation.request, replacedMeasurementId: savedMeasurement.id };
   return {
     savedMeasurement,
-    newInput: measurementInput,
+    pendingInput: measurementInput,
     replaceSavedMeasurement: () => outbox.retry({ ...item, operation: { ...operation, request } }),
   };
 }
