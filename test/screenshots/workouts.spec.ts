@@ -123,7 +123,7 @@ test('recommended plan while loading and after a failure', async ({
   const pendingRoute = new Promise((resolve) => page.route('**/getRecommended', resolve));
   await openApp({ isPro: true }, '/workouts');
   await page.getByRole('progressbar', { name: 'Building your plan' }).waitFor();
-  await page.getByText('Build your first workout').waitFor();
+  await page.getByText('Create a workout').waitFor();
   await scrollToHeading(page, 'Recommended');
   await captureScreen('workouts/recommended-loading');
 

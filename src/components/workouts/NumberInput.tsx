@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { useColors, useStyles } from '@/store/ThemeContext';
@@ -40,6 +40,30 @@ export function NumberInput({
   }
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
+  const input = (
+    <TextInput
+      ref={inputRef}
+      aria-label={label}
+      selectTextOnFocus
+      // On iOS this adds a Done button above the number pad.
+      returnKeyType="done"
+      maxLength={7}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      style={[styles.input, unit === undefined ? styles.centeredInput : styles.inputBeforeUnit]}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      {...inputProps}
+    />
+  );
+
   return (
     <Pressable
       accessible={false}
@@ -47,31 +71,21 @@ export function NumberInput({
       onPress={focusInput}
       style={[styles.cell, isFocused && styles.focused, isInvalid && styles.invalid]}
     >
-      <TextInput
-        ref={inputRef}
-        aria-label={label}
-        selectTextOnFocus
-        // On iOS this adds a Done button above the number pad.
-        returnKeyType="done"
-        maxLength={7}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
-        style={[styles.input, unit !== undefined && styles.inputBeforeUnit]}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        {...inputProps}
-      />
-      {unit !== undefined && (
-        <AppText aria-hidden variant="caption" color="textSecondary" style={styles.unit}>
-          {unit}
-        </AppText>
+      {unit === undefined ? (
+        input
+      ) : (
+        <>
+          <View style={styles.value}>
+            {/* Gives the value the width of its text, so the value and the unit are centered together. */}
+            <AppText aria-hidden variant="number" style={styles.invisible}>
+              {inputProps.value || '0'}
+            </AppText>
+            {input}
+          </View>
+          <AppText aria-hidden variant="caption" color="textSecondary" style={styles.unit}>
+            {unit}
+          </AppText>
+        </>
       )}
     </Pressable>
   );
@@ -82,6 +96,8 @@ const createStyles = (colors: ThemeColors) =>
     cell: {
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
       gap: spacing.xs,
       borderRadius: radius.sm,
       borderWidth: 1,
@@ -91,17 +107,17 @@ const createStyles = (colors: ThemeColors) =>
     focused: { borderColor: colors.accent },
     invalid: { borderColor: colors.error },
     input: {
-      flex: 3,
-      minWidth: 0,
       minHeight: MIN_TOUCH_SIZE,
       padding: 0,
-      textAlign: 'center',
       fontFamily: typography.number.fontFamily,
       fontSize: typography.number.fontSize,
       color: colors.textPrimary,
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    inputBeforeUnit: { flex: 2.2, textAlign: 'right' },
-    unit: { flexGrow: 1, marginTop: 2 },
+    centeredInput: { flex: 1, minWidth: 0, textAlign: 'center' },
+    inputBeforeUnit: { position: 'absolute', right: 0, width: 120, textAlign: 'right' },
+    value: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    invisible: { opacity: 0 },
+    unit: { marginTop: 2 },
   });

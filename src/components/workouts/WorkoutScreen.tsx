@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { useStoredDrafts } from '@/hooks/workouts/useStoredDrafts';
 import { openWorkoutEditor, startWorkout } from '@/hooks/workouts/workoutNavigation';
-import type { Exercise, Workout } from '@/logic/workout';
+import type { Exercise, Workout, WorkoutFocus } from '@/logic/workout';
 import {
   estimateDurationMin,
   formatLoadWithUnit,
@@ -29,8 +29,14 @@ import { CardList } from './CardList';
 import { FOCUS_DISPLAY } from './focusDisplay';
 import { GuidanceDisclaimer } from './GuidanceDisclaimer';
 
-const TRAINING_ADVICE =
-  'Warm up for 10 minutes first, and leave two days between sessions with jumps. Loads are a starting total: pick one that leaves you two good reps to spare.';
+const JUMP_ADVICE = 'Warm up for 10 minutes first. Leave two days between sessions with jumps.';
+const ADVICE_BY_FOCUS: Record<WorkoutFocus, string> = {
+  jump: JUMP_ADVICE,
+  speed: JUMP_ADVICE,
+  strength:
+    'Warm up first. Each load is a total to start from. Add a little only when every rep is clean.',
+  recovery: 'Keep it easy. You should finish fresher than you started.',
+};
 
 function ExerciseRow({ exercise }: { exercise: Exercise }): ReactNode {
   return (
@@ -98,9 +104,7 @@ export function WorkoutScreen({ workout }: { workout: Workout }): ReactNode {
           { label: 'About', value: `${estimateDurationMin(exercises)} min` },
         ]}
       />
-      {recommendation && recommendation.focus !== 'recovery' && (
-        <Notice message={TRAINING_ADVICE} />
-      )}
+      {recommendation && <Notice message={ADVICE_BY_FOCUS[recommendation.focus]} />}
       <CardList>
         {exercises.map((exercise) => (
           <ExerciseRow key={exercise.order} exercise={exercise} />

@@ -22,7 +22,7 @@ export function useInitialDraft(workoutId: string): InitialDraft {
   const workout = useWorkouts().find(({ id }) => id === workoutId);
   const logs = useWorkoutLogs();
   const isPro = useIsPro();
-  const [logId] = useState(createUuid);
+  const [logId] = useState(() => createUuid());
   const [readyDraft, setReadyDraft] = useState<InitialDraft | null>(null);
 
   function resolveDraft(): InitialDraft {

@@ -73,8 +73,9 @@ export function countDoneSets(sets: readonly { done: boolean }[]): number {
   return sets.filter(({ done }) => done).length;
 }
 
-function createActivity(now: EpochMs, timeZone: string): LogDraft['lastActivity'] {
-  return { performedAt: now, localDate: getLocalDate(now, timeZone) };
+/** Dates the log at `now`. */
+export function recordActivity(draft: LogDraft, now: EpochMs, timeZone: string): LogDraft {
+  return { ...draft, lastActivity: { performedAt: now, localDate: getLocalDate(now, timeZone) } };
 }
 
 /**
@@ -104,19 +105,18 @@ export function replaceSets(
 
   const isFinished = getDraftSets(nextDraft).every(({ done }) => done);
   const restEndsAt = isFinished ? null : now + exercise.target.restS * 1000;
-  return { ...nextDraft, lastActivity: createActivity(now, timeZone), restEndsAt };
+  return { ...recordActivity(nextDraft, now, timeZone), restEndsAt };
 }
 
 /** Ticks every set. A draft that already has a ticked set keeps its date. */
 export function completeAllSets(draft: LogDraft, now: EpochMs, timeZone: string): LogDraft {
   const hasDoneSet = getDraftSets(draft).some(({ done }) => done);
   return {
-    ...draft,
+    ...(hasDoneSet ? draft : recordActivity(draft, now, timeZone)),
     exercises: draft.exercises.map(({ target, sets }) => ({
       target,
       sets: sets.map((set) => ({ ...set, done: true })),
     })),
-    lastActivity: hasDoneSet ? draft.lastActivity : createActivity(now, timeZone),
     restEndsAt: null,
   };
 }

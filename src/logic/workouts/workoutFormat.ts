@@ -37,11 +37,6 @@ export function formatSetProgress(sets: readonly { done: boolean }[]): string {
   return `${sets.filter(({ done }) => done).length} of ${formatCount(sets.length, 'set')}`;
 }
 
-/** Returns "1:05" for 65 seconds. */
-export function formatCountdown(remainingS: number): string {
-  return `${Math.floor(remainingS / 60)}:${String(remainingS % 60).padStart(2, '0')}`;
-}
-
 /** Returns the time for setup, reps and rest, rounded up to 5 minutes. */
 export function estimateDurationMin(exercises: readonly Exercise[]): number {
   const durationS = sum(

@@ -1,16 +1,12 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, FieldError, IconButton, Row } from '@/components/ui';
+import { Button, Card, FieldError } from '@/components/ui';
 import { MAX_EXERCISE_COUNT } from '@/logic/workout';
 import { NEW_EXERCISE_INPUT } from '@/logic/workouts/workoutForm';
-import { spacing } from '@/theme';
 
+import { ExerciseHeader } from './ExerciseHeader';
 import { ExerciseNameField, type ExerciseFieldProps } from './ExerciseNameField';
 import { ExerciseNumberFields } from './ExerciseNumberFields';
 
@@ -24,31 +20,13 @@ export function ExerciseList({ control }: Pick<ExerciseFieldProps, 'control'>): 
     <>
       {fields.map(({ id }, exerciseIndex) => (
         <Card key={id}>
-          <Row gap="xs" style={styles.cardHeader}>
-            <AppText role="heading" variant="heading" style={styles.cardTitle}>
-              {`Exercise ${exerciseIndex + 1}`}
-            </AppText>
-            <IconButton
-              label={`Move exercise ${exerciseIndex + 1} up`}
-              icon={ArrowUp}
-              color="textSecondary"
-              disabled={exerciseIndex === 0}
-              onPress={() => move(exerciseIndex, exerciseIndex - 1)}
-            />
-            <IconButton
-              label={`Move exercise ${exerciseIndex + 1} down`}
-              icon={ArrowDown}
-              color="textSecondary"
-              disabled={exerciseIndex === fields.length - 1}
-              onPress={() => move(exerciseIndex, exerciseIndex + 1)}
-            />
-            <IconButton
-              label={`Remove exercise ${exerciseIndex + 1}`}
-              icon={X}
-              color="textSecondary"
-              onPress={() => remove(exerciseIndex)}
-            />
-          </Row>
+          <ExerciseHeader
+            control={control}
+            exerciseIndex={exerciseIndex}
+            isLast={exerciseIndex === fields.length - 1}
+            onMove={(targetIndex) => move(exerciseIndex, targetIndex)}
+            onRemove={() => remove(exerciseIndex)}
+          />
           <ExerciseNameField
             control={control}
             exerciseIndex={exerciseIndex}
@@ -73,8 +51,3 @@ export function ExerciseList({ control }: Pick<ExerciseFieldProps, 'control'>): 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  cardHeader: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
-  cardTitle: { flex: 1 },
-});

@@ -6,6 +6,7 @@ import { Button, Row, TextField } from '@/components/ui';
 import { useOwnWorkouts } from '@/hooks/workouts/useWorkouts';
 import { suggestExerciseNames } from '@/logic/workouts/exerciseNames';
 import type { WorkoutFormInput, WorkoutFormOutput } from '@/logic/workouts/workoutForm';
+import { spacing } from '@/theme';
 
 export interface ExerciseFieldProps {
   control: Control<WorkoutFormInput, unknown, WorkoutFormOutput>;
@@ -47,7 +48,10 @@ export function ExerciseNameField({
         returnKeyType="done"
         value={value}
         errorMessage={fieldState.error?.message}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          onChange(text);
+          onSuggestingChange(true);
+        }}
         onFocus={() => onSuggestingChange(true)}
         onBlur={onBlur}
       />
@@ -71,5 +75,5 @@ export function ExerciseNameField({
 
 const styles = StyleSheet.create({
   suggestions: { flexWrap: 'wrap' },
-  suggestion: { flexGrow: 1, maxWidth: '100%' },
+  suggestion: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.sm },
 });

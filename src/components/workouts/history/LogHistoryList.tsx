@@ -37,9 +37,11 @@ export function LogHistoryList(): ReactNode {
       renderSectionHeader={({ section }) => (
         <Row align="baseline" justify="space-between" style={styles.sectionHeader}>
           <SectionLabel>{formatLocalDate(`${section.key}-01`, 'MMMM yyyy')}</SectionLabel>
-          <AppText variant="caption" color="textSecondary">
-            {formatCount(section.data.length, 'workout')}
-          </AppText>
+          {hiddenLogs.length === 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {formatCount(section.data.length, 'workout')}
+            </AppText>
+          )}
         </Row>
       )}
       renderItem={({ item }) => (

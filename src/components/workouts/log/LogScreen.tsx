@@ -5,32 +5,33 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Notice, ProgressBar, Row, Screen, ScreenHeader } from '@/components/ui';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { STORAGE_ERROR_MESSAGE } from '@/constants/errorMessages';
-import { useToday } from '@/hooks/useToday';
 import { useDraftEditor } from '@/hooks/workouts/useDraftEditor';
-import { formatDayAndMonth } from '@/logic/dateFormat';
 import {
   completeAllSets,
   countDoneSets,
   getDraftSets,
+  recordActivity,
   replaceSets,
   type LogDraft,
 } from '@/logic/workouts/logDraft';
 import { formatSetProgress } from '@/logic/workouts/workoutFormat';
 import { useServices } from '@/store/ServicesContext';
+import { useStyles } from '@/store/ThemeContext';
+import { radius, type ThemeColors } from '@/theme';
 
 import { DiscardLogButton } from './DiscardLogButton';
 import { DraftExerciseCard } from './DraftExerciseCard';
+import { EarlierDateNotice } from './EarlierDateNotice';
 import { RestTimer } from './RestTimer';
 import { SaveLogButton } from './SaveLogButton';
 
 export function LogScreen({ initialDraft }: { initialDraft: LogDraft }): ReactNode {
+  const styles = useStyles(createStyles);
   const { clock } = useServices();
-  const today = useToday();
   const editor = useDraftEditor(initialDraft);
   const { draft, updateDraft } = editor;
   const sets = getDraftSets(draft);
   const doneSetCount = countDoneSets(sets);
-  const logDate = draft.lastActivity?.localDate ?? today;
 
   return (
     <Screen
@@ -71,11 +72,10 @@ export function LogScreen({ initialDraft }: { initialDraft: LogDraft }): ReactNo
           onPress={() => updateDraft(completeAllSets(draft, clock.getNow(), clock.getTimeZone()))}
         />
       </Row>
-      {doneSetCount > 0 && logDate < today && (
-        <Notice
-          message={`This log will be dated ${formatDayAndMonth(logDate, today)}, when you ticked your last set.`}
-        />
-      )}
+      <EarlierDateNotice
+        draft={draft}
+        onUseToday={() => updateDraft(recordActivity(draft, clock.getNow(), clock.getTimeZone()))}
+      />
       {draft.exercises.map((exercise, exerciseIndex) => (
         <DraftExerciseCard
           key={exerciseIndex}
@@ -93,6 +93,7 @@ export function LogScreen({ initialDraft }: { initialDraft: LogDraft }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { flex: 1 },
-});
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    progress: { flex: 1, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.border },
+  });

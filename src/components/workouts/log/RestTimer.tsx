@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText, Button, Card, IconTile } from '@/components/ui';
 import { useRestCountdown } from '@/hooks/workouts/useRestCountdown';
 import type { EpochMs } from '@/logic/dates';
-import { formatCountdown } from '@/logic/workouts/workoutFormat';
+import { formatMinutesAndSeconds } from '@/logic/durationFormat';
 import { spacing } from '@/theme';
 
 const EXTENSION_S = 15;
@@ -27,14 +27,14 @@ export function RestTimer({ endsAt, onChange }: Props): ReactNode {
       <View
         accessible
         role="timer"
-        aria-label={`Rest: ${formatCountdown(remainingS)}`}
+        aria-label={`Rest: ${formatMinutesAndSeconds(remainingS)}`}
         style={styles.countdown}
       >
         <AppText variant="caption" color="textSecondary">
           Rest
         </AppText>
         <AppText variant="numberLarge" style={styles.time}>
-          {formatCountdown(remainingS)}
+          {formatMinutesAndSeconds(remainingS)}
         </AppText>
       </View>
       <Button

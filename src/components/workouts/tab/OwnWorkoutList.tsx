@@ -2,7 +2,8 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { Card, EmptyState } from '@/components/ui';
+import { Card, EmptyState, ListRow } from '@/components/ui';
+import { useIsPro } from '@/hooks/useEntitlement';
 import { useAreWorkoutsLoading, useOwnWorkouts } from '@/hooks/workouts/useWorkouts';
 import { openWorkoutEditor } from '@/hooks/workouts/workoutNavigation';
 import { formatWorkoutSize } from '@/logic/workouts/workoutFormat';
@@ -13,6 +14,7 @@ import { WorkoutRow } from './WorkoutRow';
 
 export function OwnWorkoutList(): ReactNode {
   const workouts = useOwnWorkouts();
+  const isPro = useIsPro();
   const isLoading = useAreWorkoutsLoading();
 
   if (workouts.length > 0) {
@@ -29,6 +31,19 @@ export function OwnWorkoutList(): ReactNode {
     );
   }
   if (isLoading) return <ListSkeleton label="Loading your workouts" />;
+  // The full empty state would push the recommended plan off the screen.
+  if (isPro) {
+    return (
+      <CardList>
+        <ListRow
+          icon={Plus}
+          title="Create a workout"
+          subtitle="Or start with your plan below"
+          onPress={() => openWorkoutEditor()}
+        />
+      </CardList>
+    );
+  }
   return (
     <Card>
       <EmptyState

@@ -1,9 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card, EmptyState, Row } from '@/components/ui';
+import { AppText, Badge, Button, Card, Notice, Row } from '@/components/ui';
 import { POSITION_LABELS } from '@/constants/profileLabels';
 import { useToday } from '@/hooks/useToday';
 import { useRecommendedPlan } from '@/hooks/workouts/useRecommendedPlan';
@@ -43,12 +42,11 @@ export function RecommendedPlan(): ReactNode {
     <>
       {errorMessage !== null && (
         <Card>
-          <EmptyState
-            icon={CloudOff}
-            title={criteria ? 'Your plan couldn’t be updated' : 'Your plan couldn’t be loaded'}
-            message={errorMessage}
-            action={{ label: 'Try again', onPress: retry }}
+          <Notice
+            severity="warning"
+            message={`Your plan couldn’t be ${criteria ? 'updated' : 'loaded'}. ${errorMessage}`}
           />
+          <Button label="Try again" variant="secondary" isCompact onPress={retry} />
         </Card>
       )}
       {criteria && (
