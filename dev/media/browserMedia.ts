@@ -1,8 +1,7 @@
-import { captureRef } from 'react-native-view-shot';
-
 import { CARD_SIZE_PX, type Gallery, type ImageService } from '@/services/media/mediaServices';
 import type { ByteSource } from '@/video/byteSource';
 import { VideoError } from '@/video/videoError';
+import { captureRef } from 'react-native-view-shot';
 
 export async function openBrowserVideo(uri: string): Promise<ByteSource> {
   const blob = await (await fetch(uri)).blob();

@@ -8,6 +8,7 @@ import type { Gallery, MediaServices, VideoCamera } from '@/services/media/media
 
 import { browserGallery, browserImages, openBrowserVideo } from './browserMedia';
 import { createMemoryMediaStore } from './memoryMediaStore';
+import { sampleCamera } from './sampleCamera';
 
 // These two adapters throw at import where their native module is absent, so they load on first use.
 async function loadDeviceGallery(): Promise<Gallery> {
@@ -26,14 +27,14 @@ const lazyVisionCamera: VideoCamera = {
 export function createDevMediaServices(): MediaServices {
   if (Platform.OS === 'web') {
     return {
-      camera: lazyVisionCamera,
+      camera: sampleCamera,
       gallery: browserGallery,
       images: browserImages,
       mediaStore: createMemoryMediaStore(openBrowserVideo),
     };
   }
   return {
-    camera: isRunningInExpoGo() ? lazyVisionCamera : lazyVisionCamera,
+    camera: isRunningInExpoGo() ? sampleCamera : lazyVisionCamera,
     gallery: { pickVideo: async () => (await loadDeviceGallery()).pickVideo() },
     images: deviceImages,
     mediaStore: fileMediaStore,

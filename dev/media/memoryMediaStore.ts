@@ -1,6 +1,5 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { MediaStore } from '@/services/media/mediaServices';
+import { v4 as createUuid } from 'uuid';
 
 interface StoredFile {
   kind: 'video' | 'still' | 'card';

@@ -3,15 +3,12 @@ import { readFileSync } from 'node:fs';
 import { useImperativeHandle } from 'react';
 
 import { JUMP_CLIP_PATH } from './sampleClips';
+import { createByteSource } from './videoFixtures';
 import { createMemoryMediaStore } from '../../dev/media/memoryMediaStore';
 
 /** In tests, a video's URI is its path on disk. */
 async function openVideo(path) {
-  const bytes = new Uint8Array(readFileSync(path));
-  return {
-    size: bytes.length,
-    readBytes: async (offset, length) => bytes.slice(offset, offset + length),
-  };
+  return createByteSource(readFileSync(path));
 }
 
 /** A test reports camera events through `previewProps`, and ends a recording through `recording`. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Row } from '@/components/ui';
 import { MAX_RECORDING_DURATION_S } from '@/hooks/measure/useRecording';
+import { formatMinutesAndSeconds } from '@/logic/durationFormat';
 import type { Metric } from '@/logic/metrics';
 import { darkColors, radius, spacing } from '@/theme';
 
@@ -10,10 +11,6 @@ import { FRAMING_GUIDES } from './framingGuides';
 
 /** The metrics whose athlete stays on one spot. */
 const NARROW_GUIDE_METRICS: Metric[] = ['standing', 'reach'];
-
-function formatMinutesAndSeconds(durationS: number): string {
-  return `${Math.floor(durationS / 60)}:${String(durationS % 60).padStart(2, '0')}`;
-}
 
 interface Props {
   metric: Metric;

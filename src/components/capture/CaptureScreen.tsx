@@ -1,7 +1,18 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, ListRow, MetricSelector, Screen, ScreenHeader, SectionLabel } from '@/components/ui';
+import {
+  AppText,
+  Card,
+  Icon,
+  ListRow,
+  MetricSelector,
+  Row,
+  Screen,
+  ScreenHeader,
+  SectionLabel,
+} from '@/components/ui';
 import { useCaptureMetric } from '@/hooks/measure/useCaptureMetric';
 import { useVideoSources } from '@/hooks/measure/useVideoSources';
 import { useProfile } from '@/hooks/useProfile';
@@ -39,6 +50,12 @@ export function CaptureScreen(): ReactNode {
           <ListRow key={tip.title} iconColor={metric} {...tip} />
         ))}
       </Card>
+      <Row justify="center">
+        <Icon icon={ShieldCheck} color="textSecondary" size="sm" />
+        <AppText variant="caption" color="textSecondary">
+          Videos never leave your phone
+        </AppText>
+      </Row>
     </Screen>
   );
 }

@@ -27,24 +27,24 @@ function getFigureColors(metric: Metric): { bodyColor: string; uniformColor: str
 function StandingScene(): ReactNode {
   return (
     <>
-      <FloorShadow x={184} radius={26} />
-      <AthleteFigure pose={POSES.takeoff} x={152} y={GROUND_Y - 46} {...GHOST} />
+      <FloorShadow x={200} radius={26} />
+      <AthleteFigure pose={POSES.takeoff} x={136} y={GROUND_Y - 46} {...GHOST} />
       <AthleteFigure
         pose={FRAMING_POSES.verticalJump}
-        x={188}
+        x={200}
         y={104}
         {...getFigureColors('standing')}
       />
       <Path
-        d="M222 176V142M215 149L222 142L229 149"
+        d="M234 172V138M227 145L234 138L241 145"
         fill="none"
         stroke={darkColors.standing}
         strokeWidth={2.5}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <Viewfinder left={112} right={248} />
-      <Phone x={290} isLandscape={false} />
+      <Viewfinder left={96} right={264} />
+      <Phone x={304} isLandscape={false} />
     </>
   );
 }
@@ -56,7 +56,7 @@ function ApproachScene(): ReactNode {
       <AthleteFigure pose={FRAMING_POSES.run} x={48} y={GROUND_Y - 60} {...GHOST} />
       <AthleteFigure pose={POSES.takeoff} x={148} y={GROUND_Y - 46} {...GHOST} />
       <Path d="M184 204Q252 136 320 204" stroke={darkColors.approach} {...DOTTED_LINE} />
-      <AthleteFigure pose={POSES.apex} x={256} y={104} {...getFigureColors('approach')} />
+      <AthleteFigure pose={POSES.ascent} x={256} y={96} {...getFigureColors('approach')} />
       <Viewfinder left={108} right={342} />
       <Phone x={225} isLandscape />
     </>

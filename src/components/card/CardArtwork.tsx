@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { useId, type PropsWithChildren, type ReactNode } from 'react';
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { FRAMING_POSES } from '@/components/capture/framingPoses';
@@ -18,11 +18,13 @@ const ARTWORKS: Record<Metric, { pose: Pose; trailPath: string }> = {
   sprint10: { pose: FRAMING_POSES.run, trailPath: 'M34 72H66M18 90H60M30 108H68M14 126H52' },
 };
 
-/** The picture of a card whose measurement has no still on this device. */
-export function CardArtwork({ metric }: { metric: Metric }): ReactNode {
+/** A glow and rings in the metric's color, behind any SVG `children`. */
+export function CardBackdrop({
+  metric,
+  children,
+}: PropsWithChildren<{ metric: Metric }>): ReactNode {
   const gradientId = useId();
   const color = darkColors[metric];
-  const { pose, trailPath } = ARTWORKS[metric];
   return (
     <Svg {...CARD_SIZE} viewBox="0 0 180 320">
       <Defs>
@@ -44,6 +46,17 @@ export function CardArtwork({ metric }: { metric: Metric }): ReactNode {
           opacity={0.25}
         />
       ))}
+      {children}
+    </Svg>
+  );
+}
+
+/** The picture of a card whose measurement has no still on this device. */
+export function CardArtwork({ metric }: { metric: Metric }): ReactNode {
+  const color = darkColors[metric];
+  const { pose, trailPath } = ARTWORKS[metric];
+  return (
+    <CardBackdrop metric={metric}>
       <Path d={trailPath} fill="none" stroke={color} strokeWidth={1.5} strokeLinecap="round" />
       <AthleteFigure
         pose={pose}
@@ -52,6 +65,6 @@ export function CardArtwork({ metric }: { metric: Metric }): ReactNode {
         bodyColor={darkColors.textPrimary}
         uniformColor={color}
       />
-    </Svg>
+    </CardBackdrop>
   );
 }

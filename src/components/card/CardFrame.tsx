@@ -26,5 +26,5 @@ export function CardFrame({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: { ...CARD_SIZE, position: 'absolute', overflow: 'hidden', borderRadius: toPoints(72) },
-  outline: { borderWidth: toPoints(3), borderColor: darkColors.border, pointerEvents: 'none' },
+  outline: { borderWidth: toPoints(5), borderColor: darkColors.border, pointerEvents: 'none' },
 });

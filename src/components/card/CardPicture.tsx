@@ -5,56 +5,56 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { Metric } from '@/logic/metrics';
 import { darkColors } from '@/theme';
 
-import { CardArtwork } from './CardArtwork';
+import { CardArtwork, CardBackdrop } from './CardArtwork';
 import { toPoints } from './cardLayout';
 
+const PICTURE_HEIGHT = toPoints(1440);
 const FADE_COLORS = [`${darkColors.background}00`, darkColors.background] as const;
-
-type StillState = 'loading' | 'portrait' | 'landscape' | 'unreadable';
 
 interface Props {
   metric: Metric;
   stillUri: string | null;
 }
 
-/** A landscape still is shown whole, because a crop could cut the athlete out. */
 export function CardPicture({ metric, stillUri }: Props): ReactNode {
-  const [stillState, setStillState] = useState<StillState>('loading');
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const [isStillUnreadable, setIsStillUnreadable] = useState(false);
 
   useEffect(() => {
     if (stillUri === null) return;
     Image.getSize(
       stillUri,
-      (width, height) => setStillState(width > height ? 'landscape' : 'portrait'),
-      () => setStillState('unreadable'),
+      (width, height) => setAspectRatio(width / height),
+      () => setIsStillUnreadable(true),
     );
   }, [stillUri]);
 
-  if (stillUri === null || stillState === 'unreadable') return <CardArtwork metric={metric} />;
-  if (stillState === 'loading') return null;
+  if (stillUri === null || isStillUnreadable) return <CardArtwork metric={metric} />;
+  if (aspectRatio === null) return null;
 
-  const source = { uri: stillUri };
-  const isLandscape = stillState === 'landscape';
+  const stillProps = { testID: 'card-still', source: { uri: stillUri }, fadeDuration: 0 };
+  // A landscape still is shown whole, because a sprinter finishes near its edge.
+  if (aspectRatio > 1) {
+    return (
+      <>
+        <CardBackdrop metric={metric} />
+        <View style={[styles.picture, styles.landscapeArea]}>
+          <Image {...stillProps} style={[styles.landscapeStill, { aspectRatio }]} />
+        </View>
+      </>
+    );
+  }
   return (
-    <View style={styles.picture}>
-      {isLandscape && (
-        <Image source={source} blurRadius={toPoints(60)} style={[styles.still, styles.backdrop]} />
-      )}
-      <Image
-        testID="card-still"
-        source={source}
-        resizeMode={isLandscape ? 'contain' : 'cover'}
-        fadeDuration={0}
-        style={styles.still}
-      />
-      <LinearGradient colors={FADE_COLORS} locations={[0, 0.95]} style={styles.fade} />
-    </View>
+    <>
+      <Image {...stillProps} style={styles.picture} />
+      <LinearGradient colors={FADE_COLORS} locations={[0, 0.8]} style={styles.fade} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { height: toPoints(1440), justifyContent: 'flex-end', overflow: 'hidden' },
-  still: { position: 'absolute', width: '100%', height: '100%' },
-  backdrop: { opacity: 0.35 },
-  fade: { height: toPoints(420) },
+  picture: { position: 'absolute', width: '100%', height: PICTURE_HEIGHT },
+  fade: { marginTop: PICTURE_HEIGHT - toPoints(420), height: toPoints(480) },
+  landscapeArea: { justifyContent: 'center', padding: toPoints(48), paddingBottom: toPoints(120) },
+  landscapeStill: { width: '100%', borderRadius: toPoints(44) },
 });

@@ -40,13 +40,6 @@ export function ResultActions({ attempt, isPending, isRejected, needsReview }: P
     setUnconfirmedDestination(null);
   }
 
-  const cardButtonProps = {
-    label: 'Make card',
-    icon: Share2,
-    disabled: isPending,
-    onPress: () => (isCardLimitReached ? openPaywall('cards') : requestSave('card')),
-  };
-
   return (
     <>
       {save.error !== null && <Notice severity="error" message={STORAGE_ERROR_MESSAGE} />}
@@ -55,22 +48,30 @@ export function ResultActions({ attempt, isPending, isRejected, needsReview }: P
         isLoading={save.isRunning}
         onPress={() => requestSave(isRejected ? 'unsynced' : 'progress')}
       />
-      {isPro ? (
+      {isPro && (
         <Button
           label="Save and mark next"
           variant="secondary"
+          isCompact
           onPress={() => requestSave('marker')}
         />
-      ) : (
-        <Button variant="secondary" {...cardButtonProps} />
       )}
       <Row>
-        {isPro && <Button variant="ghost" style={styles.rowButton} {...cardButtonProps} />}
         <Button
           label="Discard"
-          variant="ghost"
+          variant="secondary"
+          isCompact
           disabled={save.isRunning}
           onPress={returnToMarker}
+          style={styles.rowButton}
+        />
+        <Button
+          label="Make card"
+          variant="secondary"
+          icon={Share2}
+          isCompact
+          disabled={isPending}
+          onPress={() => (isCardLimitReached ? openPaywall('cards') : requestSave('card'))}
           style={styles.rowButton}
         />
       </Row>
@@ -102,5 +103,5 @@ export function ResultActions({ attempt, isPending, isRejected, needsReview }: P
 }
 
 const styles = StyleSheet.create({
-  rowButton: { flex: 1 },
+  rowButton: { flexGrow: 1, minWidth: '40%' },
 });

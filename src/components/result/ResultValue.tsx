@@ -13,8 +13,8 @@ import type { SubmittedResult } from '@/hooks/measure/attempt';
 import { COUNT_UP_DURATION_MS, useCountUp } from '@/hooks/measure/useCountUp';
 import { useToday } from '@/hooks/useToday';
 import { formatDayAndMonth } from '@/logic/dateFormat';
-import { getMeasurementValue, type Measurement } from '@/logic/measurement';
 import { formatComparison } from '@/logic/measure/resultSummary';
+import { getMeasurementValue, type Measurement } from '@/logic/measurement';
 import { isBetterValue, type Metric } from '@/logic/metrics';
 import { formatValueWithUnit } from '@/logic/valueFormat';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -67,11 +67,14 @@ function RecordComparison({ metric, result, previousRecord }: Props): ReactNode 
   if (isBetterValue(metric, value, recordValue) !== result.isPR) return null;
 
   const { localDate } = previousRecord;
-  const recordDate = localDate === today ? 'today' : formatDayAndMonth(localDate, today);
+  const recordDate = localDate === today ? 'today' : `on ${formatDayAndMonth(localDate, today)}`;
   return (
-    <AppText variant="secondary" color="textSecondary" align="center">
-      {formatComparison(metric, value, recordValue)} your record from {recordDate}
-    </AppText>
+    <View accessible>
+      <AppText align="center">{formatComparison(metric, value, recordValue)} your record</AppText>
+      <AppText variant="secondary" color="textSecondary" align="center">
+        {formatValueWithUnit(metric, recordValue)}, set {recordDate}
+      </AppText>
+    </View>
   );
 }
 

@@ -1,25 +1,32 @@
 import { useEffect, useState } from 'react';
-import { Easing, useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
 export const COUNT_UP_DURATION_MS = 700;
 
-const easeOut = Easing.out(Easing.cubic);
-
-/** Rises from 0 to `targetValue` after mounting. Under reduced motion it starts at `targetValue`. */
+/** Rises from 0 to `targetValue`, at once under reduced motion. */
 export function useCountUp(targetValue: number): number {
-  const isMotionReduced = useReducedMotion();
-  const [fraction, setFraction] = useState(isMotionReduced ? 1 : 0);
+  const [displayedValue, setDisplayedValue] = useState(0);
 
   useEffect(() => {
-    if (isMotionReduced) return;
-    const startTimeMs = performance.now();
-    let frameRequestId = requestAnimationFrame(function updateFraction() {
-      const nextFraction = Math.min((performance.now() - startTimeMs) / COUNT_UP_DURATION_MS, 1);
-      setFraction(nextFraction);
-      if (nextFraction < 1) frameRequestId = requestAnimationFrame(updateFraction);
-    });
-    return () => cancelAnimationFrame(frameRequestId);
-  }, [isMotionReduced]);
+    const animatedValue = new Animated.Value(0);
+    animatedValue.addListener(({ value }) => setDisplayedValue(value));
 
-  return targetValue * easeOut(fraction);
+    async function startAnimation(): Promise<void> {
+      const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+      Animated.timing(animatedValue, {
+        toValue: targetValue,
+        duration: isMotionReduced ? 0 : COUNT_UP_DURATION_MS,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: false,
+      }).start();
+    }
+
+    void startAnimation();
+    return () => {
+      animatedValue.removeAllListeners();
+      animatedValue.stopAnimation();
+    };
+  }, [targetValue]);
+
+  return displayedValue;
 }

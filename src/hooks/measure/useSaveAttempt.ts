@@ -2,7 +2,6 @@ import { router, useNavigation } from 'expo-router';
 
 import { openCard } from '@/hooks/card/useMakeCard';
 import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
-import { useShowToast } from '@/store/ToastContext';
 
 import type { Attempt } from './attempt';
 import { useMeasureFlow } from './useMeasureFlow';
@@ -13,7 +12,6 @@ export type SaveDestination = 'progress' | 'marker' | 'card' | 'unsynced';
 export function useSaveAttempt(attempt: Attempt): AsyncAction<[SaveDestination]> {
   const { queue, attemptIndex, setAttemptIndex } = useMeasureFlow();
   const navigation = useNavigation();
-  const showToast = useShowToast();
   const { id, measurementInput } = attempt.saveRequest;
 
   return useAsyncAction(async (destination) => {
@@ -23,7 +21,6 @@ export function useSaveAttempt(attempt: Attempt): AsyncAction<[SaveDestination]>
 
     if (destination === 'marker') {
       setAttemptIndex(attemptIndex + 1);
-      showToast({ message: 'Saved. Mark your next attempt.' });
       router.dismissTo('/measure/marker');
       return;
     }

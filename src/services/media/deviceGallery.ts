@@ -38,8 +38,11 @@ async function copySlowMotionOriginal(assetId: string): Promise<string | null> {
 
 export const deviceGallery: Gallery = {
   async pickVideo() {
-    const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
-    if (!granted) return { status: 'denied' };
+    // Android's photo picker needs no permission.
+    if (Platform.OS === 'ios') {
+      const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+      if (!granted) return { status: 'denied' };
+    }
 
     const { assets } = await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
     const picked = assets?.[0];
