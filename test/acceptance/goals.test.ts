@@ -1,25 +1,19 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { CONNECTION_ERROR_MESSAGE } from '@/constants/errorMessages';
 import { formatDayAndMonth } from '@/logic/dateFormat';
 import { addDays } from '@/logic/dates';
 
 import { readCollection } from '../../dev/seed/adminFirestore';
-import { dropNextResponse } from '../support/dropNextResponse';
 import { writeEntitlement } from '../../dev/seed/createAthlete';
+import { dropNextResponse } from '../support/dropNextResponse';
+import { waitForPathname } from '../support/measureFlow';
+import { buildDailySeeds } from '../support/progressSeeds';
 import { enterText, launchApp, navigateTo, pressButton, pressControl } from '../support/renderApp';
 
 const STANDING_GOAL = { metric: 'standing', targetValue: 50, baselineValue: 40 };
 const APPROACH_GOAL = { metric: 'approach', targetValue: 60 };
 const SPRINT_GOAL = { metric: 'sprint10', targetValue: 1.8 };
-
-function buildDailySeeds(metric, values) {
-  return values.map((value, valueIndex) => ({
-    metric,
-    value,
-    daysAgo: values.length - 1 - valueIndex,
-  }));
-}
 
 const RISING_JUMPS = buildDailySeeds('standing', [40, 41, 42]);
 
@@ -30,7 +24,6 @@ async function openGoals(seed?) {
   return {
     ...app,
     readGoals: () => readCollection(`users/${app.athlete.userId}/goals`),
-    waitForPathname: (pathname) => waitFor(() => expect(app.getPathname()).toBe(pathname)),
   };
 }
 
@@ -102,7 +95,7 @@ describe('editor', () => {
   });
 
   it.each([
-    ['active', 'Archive goal', 'archived'],
+    ['active', 'Archive', 'archived'],
     ['archived', 'Reactivate goal', 'active'],
   ])('changes an %s goal with "%s"', async (status, buttonName, expectedStatus) => {
     const app = await openGoals({ goals: [{ ...STANDING_GOAL, status }] });
@@ -110,7 +103,7 @@ describe('editor', () => {
     await pressButton(/^Standing jump 50 cm/);
     await pressButton(buttonName);
 
-    await app.waitForPathname('/goals');
+    await waitForPathname(app, '/goals');
     expect(await app.readGoals()).toMatchObject([{ status: expectedStatus }]);
   });
 
@@ -154,7 +147,7 @@ describe('editor', () => {
 
     await pressButton('Save goal');
 
-    await app.waitForPathname('/goals');
+    await waitForPathname(app, '/goals');
     expect(await app.readGoals()).toHaveLength(1);
   });
 
@@ -193,7 +186,7 @@ describe('free limit', () => {
     await pressButton(/^Approach jump 60 cm/);
     await pressButton('Reactivate goal');
 
-    await app.waitForPathname('/paywall');
+    await waitForPathname(app, '/paywall');
     expect(app.interceptor.requests.map(({ functionName }) => functionName)).not.toContain(
       'saveGoal',
     );
@@ -206,7 +199,7 @@ describe('free limit', () => {
 
     await pressButton('Save goal');
 
-    await app.waitForPathname('/paywall');
+    await waitForPathname(app, '/paywall');
     expect(await app.readGoals()).toHaveLength(1);
   });
 
@@ -216,7 +209,7 @@ describe('free limit', () => {
     await enterNewTarget('45');
     await pressButton('Save goal');
 
-    await app.waitForPathname('/goals');
+    await waitForPathname(app, '/goals');
     expect(await app.readGoals()).toHaveLength(2);
   });
 });
@@ -245,7 +238,7 @@ describe('downgrade with three goals', () => {
     await openAfterDowngrade();
 
     await pressButton(/^Standing jump 50 cm/);
-    await pressButton('Archive goal');
+    await pressButton('Archive');
 
     expect(await screen.findByLabelText(/^Approach jump 60 cm, Not enough data/)).toBeVisible();
     expect(screen.getAllByText('Paused on the free plan')).toHaveLength(1);

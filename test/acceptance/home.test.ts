@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pickClip, submitMarks } from '../support/measureFlow';
 import { launchApp, pressButton } from '../support/renderApp';
 
 const OLD_RECORD_SEED = {
@@ -18,6 +19,20 @@ it('shows the latest value, the record and today’s status of each metric', asy
   expect(screen.getByText('Record 80.0')).toBeVisible();
   expect(screen.getByLabelText('10 m sprint, 1.85 s, Not yet today')).toBeVisible();
   expect(screen.getByLabelText('Max reach, no result, Tap to measure')).toBeVisible();
+});
+
+it('shows a measurement as pending until the network returns', async () => {
+  const app = await launchApp();
+  await pickClip(app);
+  await screen.findByRole('button', { name: 'Submit' });
+  await app.setOnline(false);
+  await submitMarks(1000, 1120);
+  await pressButton('Save');
+  await screen.findByLabelText('Standing jump, no result, Result pending');
+
+  await app.setOnline(true);
+
+  expect(await screen.findByLabelText('Standing jump, 30.7 cm, Measured today')).toBeVisible();
 });
 
 it('shows the streak', async () => {

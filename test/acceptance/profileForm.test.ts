@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 import { CONNECTION_ERROR_MESSAGE } from '@/constants/errorMessages';
 
 import { readCollection, readDocument } from '../../dev/seed/adminFirestore';
-import { dropNextResponse } from '../support/dropNextResponse';
 import { createAccount } from '../../dev/seed/authAccounts';
+import { dropNextResponse } from '../support/dropNextResponse';
 import { createTestClient } from '../support/firebaseClients';
 import { enterBirthDate, selectOption } from '../support/profileForm';
 import {
@@ -16,6 +17,9 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp';
+
+// Firestore logs each request that the offline tests fail on purpose.
+setLogLevel('silent');
 
 const SETUP_TIME = Date.parse('2025-06-15T12:00Z');
 

@@ -1,4 +1,5 @@
-import { createFreeAthleteSeed } from '../../dev/seed/testAthletes';
+import { createFreeAthleteSeed, createProAthleteSeed } from '../../dev/seed/testAthletes';
+import { clickButton, fillField } from '../support/browserControls';
 import { test } from '../support/browserTest';
 
 const GOALS_IN_EVERY_STATE = [
@@ -19,15 +20,15 @@ test('empty list and first goal', async ({ page, openApp, captureScreen }) => {
   await page.getByText('No goals yet').waitFor();
   await captureScreen('goals/empty');
 
-  await page.getByRole('button', { name: 'New goal' }).click();
-  await page.getByRole('textbox', { name: 'Target' }).fill('500');
-  await page.getByRole('button', { name: 'Save goal' }).click();
+  await clickButton(page, 'New goal');
+  await fillField(page, 'Target', '500');
+  await clickButton(page, 'Save goal');
   await page.getByText(/Enter a target from/).waitFor();
   await captureScreen('goals/editor-invalid');
 
   await page.route(/saveGoal/, (route) => route.abort());
   await page.getByRole('radio', { name: '52 cm' }).click();
-  await page.getByRole('button', { name: 'Save goal' }).click();
+  await clickButton(page, 'Save goal');
   await page.getByText(/can’t be reached/).waitFor();
   await captureScreen('goals/editor-offline');
 });
@@ -45,6 +46,24 @@ test('goals in every state', async ({ page, openApp, captureScreen }) => {
     await page.getByRole('button', { name: title }).click();
     await page.getByRole('button', { name: action }).waitFor();
     await captureScreen(`goals/${screenName}`);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await clickButton(page, 'Back');
   }
+});
+
+test('sprint goal with Pro', async ({ page, openApp, captureScreen }) => {
+  await openApp(createProAthleteSeed(), '/goals/edit?metric=sprint10');
+  await fillField(page, 'Target', '1,72');
+  await page.getByText(/to go from your latest/).waitFor();
+  await captureScreen('goals/editor-sprint');
+});
+
+test('server unreachable before the first download', async ({ page, openApp, captureScreen }) => {
+  await page.route(/:runQuery/, (route) => route.abort());
+  await openApp({}, '/goals');
+  await page.getByText('Your goals haven’t loaded').waitFor();
+  await captureScreen('goals/unreachable');
+
+  await clickButton(page, 'Back');
+  await page.getByText('Ready to fly?').waitFor();
+  await captureScreen('home/unreachable');
 });

@@ -1,14 +1,7 @@
 import { persistSignIn } from '../../dev/browser/previewSession';
 import { createAccount } from '../../dev/seed/authAccounts';
+import { clickButton, fillField } from '../support/browserControls';
 import { test } from '../support/browserTest';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function openSetup(page) {
   await persistSignIn(page, await createAccount());

@@ -5,6 +5,7 @@ import { configure } from '@testing-library/react-native';
 for (const [name, value] of Object.entries(globalThis.nodeFetchGlobals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
+require('./interceptAuthRequests');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -6,7 +6,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
-import { AppText, Icon, ListRow, ProgressBar, Row, TouchableCard } from '@/components/ui';
+import {
+  AppText,
+  Card,
+  Icon,
+  ListRow,
+  ProgressBar,
+  Row,
+  Skeleton,
+  TouchableCard,
+} from '@/components/ui';
 import { useGoalStatusText } from '@/hooks/goals/useGoalStatusText';
 import { calculateGoalProgress, type Goal } from '@/logic/goal';
 import { getLatestDailyBestValue } from '@/logic/goals/goalEstimate';
@@ -66,5 +75,15 @@ export function GoalCard({ goal, state, onPress }: Props): ReactNode {
         </>
       )}
     </TouchableCard>
+  );
+}
+
+export function GoalCardSkeleton(): ReactNode {
+  return (
+    <Card accessible aria-label="Loading your goals">
+      <Skeleton height={20} width="60%" />
+      <Skeleton height={16} width="80%" />
+      <Skeleton height={8} />
+    </Card>
   );
 }

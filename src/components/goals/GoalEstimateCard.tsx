@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card } from '@/components/ui';
+import { useIsPro } from '@/hooks/useEntitlement';
 import { useToday } from '@/hooks/useToday';
 import { toDayIndex } from '@/logic/dates';
 import { explainEstimate, type EstimateExplanation } from '@/logic/goals/estimateText';
-import { estimateGoalDate, getRecentDailyBests } from '@/logic/goals/goalEstimate';
+import { estimateGoalDate, getVisibleDailyBests } from '@/logic/goals/goalEstimate';
 import type { GoalTarget } from '@/logic/goals/goalForm';
 import type { Measurement } from '@/logic/measurement';
 import { spacing, type ColorToken } from '@/theme';
@@ -20,6 +21,7 @@ interface Props {
 
 export function GoalEstimateCard({ target, history }: Props): ReactNode {
   const today = useToday();
+  const isPro = useIsPro();
   if (!target) {
     return (
       <Card>
@@ -46,7 +48,7 @@ export function GoalEstimateCard({ target, history }: Props): ReactNode {
         <GoalProjection
           target={target}
           targetDayIndex={toDayIndex(estimate.date)}
-          dailyBests={getRecentDailyBests(history, today)}
+          dailyBests={getVisibleDailyBests(history, today, isPro)}
         />
       )}
     </Card>

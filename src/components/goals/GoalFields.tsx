@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FormTextField, MetricSelector } from '@/components/ui';
 import type { GoalForm } from '@/hooks/goals/useGoalForm';
 import { useProfile } from '@/hooks/useProfile';
+import { useToday } from '@/hooks/useToday';
+import { formatEstimateSummary } from '@/logic/goals/estimateText';
+import { estimateGoalDate } from '@/logic/goals/goalEstimate';
 import type { Metric } from '@/logic/metrics';
 import { formatTargetValue, formatValueWithUnit, getMetricUnit } from '@/logic/valueFormat';
 import { useMeasurements } from '@/store/MeasurementsContext';
@@ -24,8 +28,15 @@ export function GoalFields({ form }: { form: GoalForm }): ReactNode {
   const { control, metric, recordValue, target, selectMetric, selectTargetValue } = form;
   const { histories } = useMeasurements();
   const { initialEstimateCm } = useProfile();
+  const today = useToday();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const initialEstimate = metric === 'standing' ? initialEstimateCm : null;
   const referenceValue = recordValue ?? initialEstimate;
+  // On a small phone the keyboard covers the estimate card.
+  const hint =
+    isKeyboardVisible && target
+      ? formatEstimateSummary(estimateGoalDate(target, histories[metric], today), today)
+      : getTargetHint(metric, recordValue, initialEstimate);
 
   return (
     <>
@@ -35,7 +46,8 @@ export function GoalFields({ form }: { form: GoalForm }): ReactNode {
         name="targetValue"
         label="Target"
         unit={getMetricUnit(metric)}
-        hint={getTargetHint(metric, recordValue, initialEstimate)}
+        hint={hint}
+        isLarge
         inputMode="decimal"
       />
       {referenceValue !== null && (

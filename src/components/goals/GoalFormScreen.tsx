@@ -1,7 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, Notice, Screen, ScreenHeader, UnsavedChangesGuard } from '@/components/ui';
+import { Button, Notice, Row, Screen, ScreenHeader, UnsavedChangesGuard } from '@/components/ui';
 import { useGoalEditor } from '@/hooks/goals/useGoalEditor';
 import { useGoalForm } from '@/hooks/goals/useGoalForm';
 import type { Goal } from '@/logic/goal';
@@ -39,28 +40,35 @@ export function GoalFormScreen({ goal, initialMetric }: Props): ReactNode {
           {failure && failure.changeType !== 'delete' && (
             <Notice severity="error" message={failure.message} />
           )}
-          <Button
-            label={goal?.status === 'archived' ? 'Reactivate goal' : 'Save goal'}
-            isLoading={runningChangeType === 'save'}
-            disabled={runningChangeType !== null}
-            onPress={() => void submitForm()}
-          />
+          <Row>
+            {goal?.status === 'active' && (
+              <Button
+                label="Archive"
+                variant="secondary"
+                icon={Archive}
+                isLoading={runningChangeType === 'archive'}
+                disabled={runningChangeType !== null}
+                onPress={() => void applyChange({ type: 'archive', target: form.target ?? goal })}
+              />
+            )}
+            <Button
+              label={goal?.status === 'archived' ? 'Reactivate goal' : 'Save goal'}
+              isLoading={runningChangeType === 'save'}
+              disabled={runningChangeType !== null}
+              style={styles.saveButton}
+              onPress={() => void submitForm()}
+            />
+          </Row>
         </>
       }
     >
       {editor.isLimitReached && !editor.isExiting && <GoalLimitUpsell />}
       <GoalFields form={form} />
-      {goal?.status === 'active' && (
-        <Button
-          label="Archive goal"
-          variant="ghost"
-          icon={Archive}
-          isLoading={runningChangeType === 'archive'}
-          disabled={runningChangeType !== null}
-          onPress={() => void applyChange({ type: 'archive', target: form.target ?? goal })}
-        />
-      )}
       <UnsavedChangesGuard hasUnsavedChanges={form.hasChanges && !editor.isExiting} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  saveButton: { flex: 1 },
+});

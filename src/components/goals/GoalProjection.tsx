@@ -1,16 +1,20 @@
 import { scaleLinear } from 'd3-scale';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
+import { AppText } from '@/components/ui';
 import type { DailyBest } from '@/logic/dailyBests';
 import type { GoalTarget } from '@/logic/goals/goalForm';
-import { isSprint } from '@/logic/metrics';
+import { calculateImprovement, isSprint } from '@/logic/metrics';
+import { formatTargetValue, formatValueWithUnit } from '@/logic/valueFormat';
 import { useColors } from '@/store/ThemeContext';
 import { getTint } from '@/theme';
 
-const HEIGHT = 104;
+const HEIGHT = 120;
 const INSET = 12;
+const AREA_BOTTOM = HEIGHT - 6;
+const LINE_BOTTOM = HEIGHT - 24;
 
 interface Props {
   target: GoalTarget;
@@ -27,46 +31,43 @@ export function GoalProjection({ target, targetDayIndex, dailyBests }: Props): R
   const latest = dailyBests.at(-1);
   if (!first || !latest) return null;
 
+  const remainingValue = calculateImprovement(metric, targetValue, latest.value);
   const values = [targetValue, ...dailyBests.map(({ value }) => value)];
   const xScale = scaleLinear([first.dayIndex, targetDayIndex], [INSET, width - INSET]);
   const yScale = scaleLinear(
     [Math.min(...values), Math.max(...values)],
-    isSprint(metric) ? [INSET, HEIGHT - INSET] : [HEIGHT - INSET, INSET],
+    isSprint(metric) ? [INSET, LINE_BOTTOM] : [LINE_BOTTOM, INSET],
   );
-  const latestCenter = { cx: xScale(latest.dayIndex), cy: yScale(latest.value) };
-  const targetCenter = { cx: xScale(targetDayIndex), cy: yScale(targetValue) };
+  const points = dailyBests
+    .map(({ dayIndex, value }) => `${xScale(dayIndex)},${yScale(value)}`)
+    .join(' ');
+  const [latestX, latestY] = [xScale(latest.dayIndex), yScale(latest.value)];
+  const [targetX, targetY] = [xScale(targetDayIndex), yScale(targetValue)];
 
   return (
-    <View
-      aria-hidden
-      style={styles.container}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Polygon
+          points={`${INSET},${AREA_BOTTOM} ${points} ${targetX},${targetY} ${targetX},${AREA_BOTTOM}`}
+          fill={getTint(colors.success)}
+        />
         <Line
-          x1={latestCenter.cx}
-          y1={latestCenter.cy}
-          x2={targetCenter.cx}
-          y2={targetCenter.cy}
+          x1={latestX}
+          y1={latestY}
+          x2={targetX}
+          y2={targetY}
           stroke={colors.success}
           strokeWidth={2.5}
           strokeDasharray="0.1 7"
         />
-        <Polyline
-          points={dailyBests
-            .flatMap(({ dayIndex, value }) => [xScale(dayIndex), yScale(value)])
-            .join(' ')}
-          stroke={colors[metric]}
-          strokeWidth={2.5}
-        />
-        <Circle {...latestCenter} r={4.5} fill={colors[metric]} />
-        <Circle {...targetCenter} r={10} fill={getTint(colors.success)} stroke={colors.success} />
-        <Circle {...targetCenter} r={4.5} fill={colors.success} />
+        <Polyline points={points} stroke={colors[metric]} strokeWidth={2.5} />
+        <Circle cx={latestX} cy={latestY} r={4.5} fill={colors[metric]} />
+        <Circle cx={targetX} cy={targetY} r={10} fill={colors.surface} stroke={colors.success} />
+        <Circle cx={targetX} cy={targetY} r={4.5} fill={colors.success} />
       </Svg>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {`${formatTargetValue(metric, remainingValue)} to go from your latest ${formatValueWithUnit(metric, latest.value)}`}
+      </AppText>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { height: HEIGHT },
-});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { JumpSequence } from '@/components/illustration/JumpSequence';
 import { AppText, TouchableCard } from '@/components/ui';
+import { useProfile } from '@/hooks/useProfile';
 import { spacing } from '@/theme';
 
 import { openCapture } from './homeNavigation';
@@ -10,6 +11,7 @@ import { openCapture } from './homeNavigation';
 const TITLE = 'Take your first measurement';
 
 export function FirstMeasurementCard(): ReactNode {
+  const { sport } = useProfile();
   return (
     <TouchableCard label={TITLE} style={styles.card} onPress={() => openCapture('standing')}>
       <View style={styles.text}>
@@ -18,7 +20,7 @@ export function FirstMeasurementCard(): ReactNode {
           Film one jump, then mark takeoff and landing.
         </AppText>
       </View>
-      <JumpSequence style={styles.drawing} />
+      <JumpSequence sport={sport} style={styles.drawing} />
     </TouchableCard>
   );
 }

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 
-import { GoalCard } from '@/components/goals/GoalCard';
-import { Card, ListRow, SectionLabel, Skeleton } from '@/components/ui';
+import { GoalCard, GoalCardSkeleton } from '@/components/goals/GoalCard';
+import { Card, ListRow, SectionLabel } from '@/components/ui';
 import { useIsGoalDataLoading } from '@/hooks/goals/useIsGoalDataLoading';
 import { useGoals } from '@/hooks/useGoals';
 
 export function HomeGoals(): ReactNode {
   const { goals, activeGoals } = useGoals();
   const isLoading = useIsGoalDataLoading();
-  if (isLoading) return <Skeleton height={112} />;
+  if (isLoading) return <GoalCardSkeleton />;
 
   const hasGoals = goals.length > 0;
   return (

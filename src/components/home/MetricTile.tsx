@@ -12,18 +12,30 @@ import { AppText, Card, Icon, MetricValue, Row, Touchable } from '@/components/u
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
 import type { MetricTileState, TileStatus } from '@/hooks/home/useMetricTiles';
 import { getMeasurementValue, type Measurement } from '@/logic/measurement';
-import { formatMetricValue, formatValueWithUnit, getMetricUnit } from '@/logic/valueFormat';
+import type { Metric } from '@/logic/metrics';
+import { formatMetricValue, formatValueWithUnit } from '@/logic/valueFormat';
 import { useStyles } from '@/store/ThemeContext';
 import { MIN_TOUCH_SIZE, spacing, type ColorToken, type ThemeColors } from '@/theme';
 
 import { openCapture, openMeasurement, openProgress } from './homeNavigation';
 import { Sparkline } from './Sparkline';
 
+const ICON_GAP = 6;
+/** Keeps the record on one line, so that the dividers of adjacent tiles stay aligned. */
+const RECORD_MAX_FONT_SCALE = 1.15;
+
 const STATUS_DISPLAY: Record<TileStatus, { label: string; icon: LucideIcon; color: ColorToken }> = {
-  never_measured: { label: 'Tap to measure', icon: CirclePlus, color: 'textSecondary' },
+  never_measured: { label: 'Tap to measure', icon: CirclePlus, color: 'textPrimary' },
   pending: { label: 'Result pending', icon: CloudUpload, color: 'accent' },
   measured_today: { label: 'Measured today', icon: CircleCheck, color: 'success' },
   not_measured_today: { label: 'Not yet today', icon: CircleDashed, color: 'textSecondary' },
+};
+
+const METRIC_DESCRIPTIONS: Record<Metric, string> = {
+  standing: 'Straight up',
+  approach: 'With a run-up',
+  reach: 'Your highest touch',
+  sprint10: 'First-step speed',
 };
 
 export function MetricTile({ metric, summary, status }: MetricTileState): ReactNode {
@@ -51,14 +63,9 @@ export function MetricTile({ metric, summary, status }: MetricTileState): ReactN
             <Sparkline metric={metric} values={summary.sparklineValues} />
           </Row>
         ) : (
-          <Row gap="xs" align="baseline">
-            <AppText variant="numberLarge" color="textSecondary">
-              –
-            </AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {getMetricUnit(metric)}
-            </AppText>
-          </Row>
+          <AppText variant="caption" color="textSecondary" style={styles.description}>
+            {METRIC_DESCRIPTIONS[metric]}
+          </AppText>
         )}
         <Row style={styles.caption}>
           <Icon icon={statusDisplay.icon} color={statusDisplay.color} size="sm" />
@@ -84,7 +91,12 @@ function RecordLink({ record }: { record: Measurement }): ReactNode {
     >
       <Row style={[styles.caption, styles.record]}>
         <Icon icon={Trophy} color="personalRecord" size="sm" />
-        <AppText variant="caption" color="textSecondary" style={styles.text}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={RECORD_MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {`Record ${formatMetricValue(metric, value)}`}
         </AppText>
         <Icon icon={ChevronRight} color="textSecondary" size="sm" />
@@ -93,8 +105,6 @@ function RecordLink({ record }: { record: Measurement }): ReactNode {
   );
 }
 
-const ICON_GAP = 6;
-
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     tile: { flex: 1, gap: 0, padding: 0 },
@@ -102,9 +112,11 @@ const createStyles = (colors: ThemeColors) =>
     heading: { gap: ICON_GAP, marginBottom: spacing.xs },
     caption: { gap: ICON_GAP },
     text: { flex: 1 },
+    description: { flexGrow: 1, marginBottom: spacing.sm },
     record: {
       minHeight: MIN_TOUCH_SIZE,
-      paddingHorizontal: spacing.md,
+      paddingLeft: spacing.md,
+      paddingRight: spacing.sm,
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },

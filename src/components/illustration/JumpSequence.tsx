@@ -1,11 +1,14 @@
 import { memo, useId, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Circle, Defs, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 
+import type { Sport } from '@/logic/profile';
 import { useColors } from '@/store/ThemeContext';
 import { fontFamily } from '@/theme';
 
 import { AthleteFigure } from './AthleteFigure';
+import { Ball } from './Ball';
+import { Illustration } from './Illustration';
 import { POSES } from './poses';
 
 const WIDTH = 360;
@@ -27,82 +30,63 @@ const FRAME_TICKS_PATH = Array.from(
 ).join('');
 
 interface Props {
+  sport?: Sport;
   /** Adds the result and the names of the marks, which are legible only at a large size. */
   hasLabels?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** One jump as five overlaid video frames above a frame ruler. It scales to fit `style`. */
-export const JumpSequence = memo(function JumpSequence({ hasLabels, style }: Props): ReactNode {
+export const JumpSequence = memo(function JumpSequence({
+  sport = 'basketball',
+  hasLabels,
+  style,
+}: Props): ReactNode {
   const colors = useColors();
   const glowId = useId();
   return (
-    <View aria-hidden style={style}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${WIDTH} ${FLOOR_Y + (hasLabels ? 46 : 24)}`}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        style={StyleSheet.absoluteFill}
-      >
-        <Defs>
-          <RadialGradient id={glowId}>
-            <Stop offset={0} stopColor={colors.accent} stopOpacity={0.26} />
-            <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle cx={180} cy={110} r={110} fill={`url(#${glowId})`} />
-        <Path
-          d={`M${TAKEOFF_X} ${FLOOR_Y}Q180 104 ${LANDING_X} ${FLOOR_Y}`}
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={3}
-          strokeDasharray="0.1 8"
-        />
-        {FADED_FRAMES.map((frame) => (
-          <AthleteFigure
-            key={frame.x}
-            bodyColor={colors.accent}
-            uniformColor={colors.accent}
-            {...frame}
-          />
-        ))}
+    <Illustration viewBox={`0 0 ${WIDTH} ${FLOOR_Y + (hasLabels ? 46 : 24)}`} style={style}>
+      <Defs>
+        <RadialGradient id={glowId}>
+          <Stop offset={0} stopColor={colors.accent} stopOpacity={0.26} />
+          <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle cx={180} cy={110} r={110} fill={`url(#${glowId})`} />
+      <Path
+        d={`M${TAKEOFF_X} ${FLOOR_Y}Q180 104 ${LANDING_X} ${FLOOR_Y}`}
+
+        stroke={colors.accent}
+        strokeWidth={3}
+        strokeDasharray="0.1 8"
+      />
+      {FADED_FRAMES.map((frame) => (
         <AthleteFigure
-          pose={POSES.apex}
-          x={182}
-          y={114}
-          bodyColor={colors.textPrimary}
+          key={frame.x}
+          bodyColor={colors.accent}
           uniformColor={colors.accent}
+          {...frame}
         />
-        <Ball x={222} y={22} />
-        <Path d={`M2 ${FLOOR_Y}H${WIDTH - 2}`} stroke={colors.textSecondary} strokeWidth={1.5} />
-        <Path d={FRAME_TICKS_PATH} stroke={colors.textSecondary} strokeWidth={1.2} opacity={0.5} />
-        <Path
-          d={`M${TAKEOFF_X} ${FLOOR_Y}v21M${LANDING_X} ${FLOOR_Y}v21`}
-          stroke={colors.accent}
-          strokeWidth={4}
-        />
-        {hasLabels && <Labels />}
-      </Svg>
-    </View>
+      ))}
+      <AthleteFigure
+        pose={POSES.apex}
+        x={182}
+        y={114}
+        bodyColor={colors.textPrimary}
+        uniformColor={colors.accent}
+      />
+      <Ball sport={sport} x={222} y={22} />
+      <Path d={`M2 ${FLOOR_Y}H${WIDTH - 2}`} stroke={colors.textSecondary} strokeWidth={1.5} />
+      <Path d={FRAME_TICKS_PATH} stroke={colors.textSecondary} strokeWidth={1.2} opacity={0.5} />
+      <Path
+        d={`M${TAKEOFF_X} ${FLOOR_Y}v21M${LANDING_X} ${FLOOR_Y}v21`}
+        stroke={colors.accent}
+        strokeWidth={4}
+      />
+      {hasLabels && <Labels />}
+    </Illustration>
   );
 });
-
-function Ball({ x, y }: { x: number; y: number }): ReactNode {
-  const colors = useColors();
-  return (
-    <G transform={`translate(${x} ${y}) rotate(25)`}>
-      <Circle r={12} fill={colors.accent} />
-      <Path
-        d="M-12 0H12M0-12V12M-8.5-8.5Q-2 0-8.5 8.5M8.5-8.5Q2 0 8.5 8.5"
-        fill="none"
-        stroke={colors.background}
-        strokeWidth={1.1}
-      />
-    </G>
-  );
-}
 
 function Labels(): ReactNode {
   const colors = useColors();
@@ -117,7 +101,7 @@ function Labels(): ReactNode {
     <>
       <Path
         d={`M180 184V${FLOOR_Y - 5}m-4-5l4 5 4-5M176 189l4-5 4 5`}
-        fill="none"
+
         stroke={colors.textPrimary}
         strokeWidth={1.5}
       />

@@ -8,11 +8,17 @@ import { formatBirthDate, parseBirthDate } from '@/logic/onboarding/birthDate';
 import { spacing } from '@/theme';
 
 /** Day, month and year each have a field, so the entry does not depend on a region's date order. */
-export function BirthDateField(): ReactNode {
+export function BirthDateField({ isLarge }: { isLarge?: boolean }): ReactNode {
   const { value, errorMessage, onChange } = useProfileField('birthDate');
   const monthInputRef = useRef<TextInput>(null);
   const yearInputRef = useRef<TextInput>(null);
   const result = parseBirthDate(value, useToday());
+  const sharedProps = {
+    isLarge,
+    inputMode: 'numeric',
+    // An empty message marks a field as invalid; the date has one message under all three.
+    errorMessage: errorMessage === undefined ? undefined : '',
+  } as const;
 
   function handleDayChange(day: string): void {
     onChange({ ...value, day });
@@ -28,9 +34,8 @@ export function BirthDateField(): ReactNode {
     <View style={styles.field}>
       <Row>
         <TextField
+          {...sharedProps}
           label="Day"
-          placeholder="DD"
-          inputMode="numeric"
           autoComplete="birthdate-day"
           maxLength={2}
           value={value.day}
@@ -38,10 +43,9 @@ export function BirthDateField(): ReactNode {
           onChangeText={handleDayChange}
         />
         <TextField
+          {...sharedProps}
           ref={monthInputRef}
           label="Month"
-          placeholder="MM"
-          inputMode="numeric"
           autoComplete="birthdate-month"
           maxLength={2}
           value={value.month}
@@ -49,10 +53,9 @@ export function BirthDateField(): ReactNode {
           onChangeText={handleMonthChange}
         />
         <TextField
+          {...sharedProps}
           ref={yearInputRef}
           label="Year"
-          placeholder="YYYY"
-          inputMode="numeric"
           autoComplete="birthdate-year"
           maxLength={4}
           value={value.year}
@@ -61,9 +64,9 @@ export function BirthDateField(): ReactNode {
         />
       </Row>
       <FieldError message={errorMessage} />
-      {result.isValid && errorMessage === undefined && (
+      {errorMessage === undefined && (
         <AppText variant="caption" color="textSecondary">
-          {formatBirthDate(result.birthDate)}
+          {result.isValid ? formatBirthDate(result.birthDate) : 'For example, 27 3 2007'}
         </AppText>
       )}
     </View>

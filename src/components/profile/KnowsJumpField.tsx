@@ -1,7 +1,7 @@
-import Ruler from 'lucide-react-native/icons/ruler';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -19,7 +19,7 @@ interface PickerProps<Value extends string> {
   options: readonly Value[];
   optionLabels: Record<Value, string>;
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: Value | null): void;
 }
 
 export function PickerField<Value extends string>({
@@ -103,10 +103,12 @@ function DropdownPicker<Value extends string>(props: PickerProps<Value>): ReactN
       dropdownIconColor={colors.textSecondary}
       style={[styles.control, styles.dropdown, value === null && styles.placeholder]}
       onValueChange={(selectedValue) => {
-        if (selectedValue !== EMPTY_VALUE && selectedValue !== value) onChange(selectedValue);
+        const nextValue = selectedValue === EMPTY_VALUE ? null : selectedValue;
+        if (nextValue !== value) onChange(nextValue);
       }}
     >
-      <Picker.Item value={EMPTY_VALUE} label={placeholder} enabled={false} />
+      {/* Not disabled: on Android a disabled selected item consumes the tap that opens the list. */}
+      <Picker.Item value={EMPTY_VALUE} label={placeholder} />
       {options.map((option) => (
         <Picker.Item key={option} value={option} label={optionLabels[option]} />
       ))}

@@ -17,7 +17,7 @@ export function SportFields(): ReactNode {
   const position = useProfileField('position');
   const trainingDays = useProfileField('trainingDaysPerWeek');
 
-  function handleSportChange(selectedSport: Sport): void {
+  function handleSportChange(selectedSport: Sport | null): void {
     sport.onChange(selectedSport);
     position.onChange(null);
   }

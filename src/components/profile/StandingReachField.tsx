@@ -5,6 +5,7 @@ import { TextField } from '@/components/ui';
 interface Props {
   value: string;
   hint?: string;
+  isLarge?: boolean;
   errorMessage: string | undefined;
   onChange(text: string): void;
 }

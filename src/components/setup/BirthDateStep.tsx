@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Cake from 'lucide-react-native/icons/cake';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -32,12 +31,11 @@ export function BirthDateStep(): ReactNode {
   return (
     <SetupStep
       stepNumber={1}
-      icon={Cake}
       title="When were you born?"
       message="Your age shapes your starting estimate and your workouts. No other athlete sees it."
       footer={<Button label="Continue" onPress={handleContinue} />}
     >
-      <BirthDateField />
+      <BirthDateField isLarge />
       <Row justify="space-between" style={styles.account}>
         <AppText variant="caption" color="textSecondary" style={styles.email}>
           {email ? `Signed in as\n${email}` : 'Not your account?'}

@@ -84,5 +84,5 @@ function GoalOffer({ estimateCm }: { estimateCm: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  estimate: { flexGrow: 1, maxHeight: 300, alignItems: 'center', justifyContent: 'center', gap: 0 },
+  estimate: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 0 },
 });

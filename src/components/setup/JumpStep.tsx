@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import { JumpSequence } from '@/components/illustration/JumpSequence';
 import { KnowsJumpField } from '@/components/profile/KnowsJumpField';
 import { Button, Notice } from '@/components/ui';
 import { getRequestErrorMessage } from '@/constants/errorMessages';
-import { METRIC_DISPLAY } from '@/constants/metricDisplay';
 import { useFinishSetup } from '@/hooks/profile/useFinishSetup';
 import { useProfileFormContext } from '@/hooks/profile/useProfileForm';
 
@@ -13,7 +14,7 @@ import { SetupStep } from './SetupStep';
 
 export function JumpStep(): ReactNode {
   const { control, trigger } = useProfileFormContext();
-  const knowsJump = useWatch({ control, name: 'knowsJump' });
+  const [knowsJump, sport] = useWatch({ control, name: ['knowsJump', 'sport'] });
   const finishSetup = useFinishSetup();
 
   async function handleContinue(): Promise<void> {
@@ -24,9 +25,8 @@ export function JumpStep(): ReactNode {
   return (
     <SetupStep
       stepNumber={4}
-      icon={METRIC_DISPLAY.standing.icon}
       title="Do you know your jump height?"
-      message="If not, you get a starting point to set your first goal from."
+      message="If not, you get a starting point."
       footer={
         <>
           {finishSetup.error !== null && (
@@ -40,7 +40,12 @@ export function JumpStep(): ReactNode {
         </>
       }
     >
+      <JumpSequence sport={sport ?? undefined} style={styles.drawing} />
       <KnowsJumpField />
     </SetupStep>
   );
 }
+
+const styles = StyleSheet.create({
+  drawing: { flexGrow: 1, minHeight: 80 },
+});

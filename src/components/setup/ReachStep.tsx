@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { StandingReachField } from '@/components/profile/StandingReachField';
 import { StandingReachGuide } from '@/components/profile/StandingReachGuide';
@@ -9,9 +9,12 @@ import { useProfileField, useProfileFormContext } from '@/hooks/profile/useProfi
 
 import { SetupStep } from './SetupStep';
 
+const GUIDE_HEIGHT_FRACTION = 0.28;
+
 export function ReachStep(): ReactNode {
   const { trigger } = useProfileFormContext();
   const standingReach = useProfileField('standingReachCm');
+  const { height: windowHeight } = useWindowDimensions();
   const isEmpty = standingReach.value.trim() === '';
 
   async function handleContinue(): Promise<void> {
@@ -34,9 +37,13 @@ export function ReachStep(): ReactNode {
       }
     >
       <Card>
-        <StandingReachGuide height={176} />
+        <StandingReachGuide height={windowHeight * GUIDE_HEIGHT_FRACTION} />
       </Card>
-      <StandingReachField {...standingReach} hint="No tape measure nearby? You can add it later." />
+      <StandingReachField
+        {...standingReach}
+        isLarge
+        hint="No tape measure nearby? You can add it later."
+      />
     </SetupStep>
   );
 }

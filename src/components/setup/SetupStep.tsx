@@ -1,11 +1,10 @@
 import { range } from 'd3-array';
-import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Introduction } from '@/components/onboarding/Introduction';
-import { BrandMark, IconButton, IconTile, Row, Screen } from '@/components/ui';
+import { BrandMark, IconButton, Row, Screen } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigation';
 import { useStyles } from '@/store/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing, type ThemeColors } from '@/theme';
@@ -15,7 +14,6 @@ const STEP_COUNT = 4;
 interface Props {
   /** From 1 to `STEP_COUNT`. */
   stepNumber: number;
-  icon?: LucideIcon;
   title: string;
   message: string;
   footer: ReactNode;
@@ -23,7 +21,6 @@ interface Props {
 
 export function SetupStep({
   stepNumber,
-  icon,
   title,
   message,
   footer,
@@ -57,7 +54,6 @@ export function SetupStep({
 
   return (
     <Screen header={header} footer={footer} contentStyle={styles.content}>
-      {icon && <IconTile icon={icon} />}
       <Introduction title={title} message={message} />
       {children}
     </Screen>
@@ -76,5 +72,5 @@ const createStyles = (colors: ThemeColors) =>
       backgroundColor: colors.border,
     },
     reached: { backgroundColor: colors.accent },
-    content: { gap: spacing.lg, paddingTop: spacing.sm },
+    content: { paddingTop: spacing.sm },
   });

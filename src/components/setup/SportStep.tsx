@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import { SportScene } from '@/components/illustration/SportScene';
 import { SportFields } from '@/components/profile/SportFields';
 import { Button } from '@/components/ui';
 import { useProfileFormContext } from '@/hooks/profile/useProfileForm';
@@ -9,7 +11,8 @@ import { useProfileFormContext } from '@/hooks/profile/useProfileForm';
 import { SetupStep } from './SetupStep';
 
 export function SportStep(): ReactNode {
-  const { trigger } = useProfileFormContext();
+  const { control, trigger } = useProfileFormContext();
+  const sport = useWatch({ control, name: 'sport' });
 
   async function handleContinue(): Promise<void> {
     const isValid = await trigger(['sport', 'position', 'trainingDaysPerWeek']);
@@ -19,12 +22,16 @@ export function SportStep(): ReactNode {
   return (
     <SetupStep
       stepNumber={2}
-      icon={Volleyball}
       title="What’s your game?"
-      message="A libero and a center train differently. You can change this later."
+      message="A libero and a center train differently."
       footer={<Button label="Continue" onPress={handleContinue} />}
     >
+      <SportScene sport={sport} style={styles.scene} />
       <SportFields />
     </SetupStep>
   );
 }
+
+const styles = StyleSheet.create({
+  scene: { flexGrow: 1, minHeight: 80 },
+});

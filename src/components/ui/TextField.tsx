@@ -19,6 +19,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   unit?: string;
   hint?: string;
   errorMessage?: string;
+  /** Large numerals, for a number that is the subject of its screen. */
+  isLarge?: boolean;
   /** A control at the end of the field, such as a show-password button. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -30,6 +32,7 @@ export function TextField({
   unit,
   hint,
   errorMessage,
+  isLarge = false,
   trailing,
   style,
   onFocus,
@@ -51,7 +54,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
-          style={styles.input}
+          style={[styles.input, isLarge && styles.largeInput]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -103,6 +106,11 @@ const createStyles = (colors: ThemeColors) =>
       color: colors.textPrimary,
       outlineStyle: 'solid',
       outlineWidth: 0,
+    },
+    largeInput: {
+      minHeight: 60,
+      fontFamily: typography.numberLarge.fontFamily,
+      fontSize: typography.numberLarge.fontSize,
     },
     unit: { marginRight: spacing.md },
   });

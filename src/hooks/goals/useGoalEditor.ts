@@ -54,7 +54,10 @@ export function useGoalEditor(goal: Goal | undefined): GoalEditor {
     try {
       await callFunction(firebase, 'saveGoal', { id, metric, targetValue, status });
     } catch (error) {
-      if (getRejectionReason(error) === 'goal_limit_exceeded') openPaywall('goals');
+      const rejectionReason = getRejectionReason(error);
+      // The form applies the server's rules, so a rejection means that the cache is stale.
+      if (rejectionReason !== null) void session.sync();
+      if (rejectionReason === 'goal_limit_exceeded') openPaywall('goals');
       throw error;
     }
   }

@@ -1,19 +1,18 @@
 import { formatDayAndMonth } from '../dateFormat';
 import type { LocalDate } from '../dates';
-import { isSprint, type Metric } from '../metrics';
+import type { Metric } from '../metrics';
 import { FLOAT_TOLERANCE, roundHalfUp } from '../numbers';
 import { MIN_TREND_DAY_COUNT } from '../trend';
 import { formatCount, formatValueWithUnit, getMetricDecimalCount } from '../valueFormat';
-import { ESTIMATE_WINDOW_DAY_COUNT, type GoalEstimate } from './goalEstimate';
+import type { GoalEstimate } from './goalEstimate';
 
 const DAYS_PER_WEEK = 7;
-const WINDOW_TEXT = `the last ${ESTIMATE_WINDOW_DAY_COUNT} days`;
 
 function formatMissingDays(missingDayCount: number): string {
   return formatCount(missingDayCount, missingDayCount === MIN_TREND_DAY_COUNT ? 'day' : 'more day');
 }
 
-/** Returns "gained 0.5 cm a week". A pace that rounds to zero is given as an upper bound. */
+/** Returns "0.5 cm a week". A pace that rounds to zero is given as an upper bound. */
 function formatPace(metric: Metric, slopePerDay: number): string {
   const decimalCount = getMetricDecimalCount(metric);
   const weeklyChange = roundHalfUp(Math.abs(slopePerDay) * DAYS_PER_WEEK, decimalCount);
@@ -21,7 +20,7 @@ function formatPace(metric: Metric, slopePerDay: number): string {
     weeklyChange === 0
       ? `less than ${formatValueWithUnit(metric, 10 ** -decimalCount)}`
       : formatValueWithUnit(metric, weeklyChange);
-  return `${isSprint(metric) ? 'cut' : 'gained'} ${amount} a week`;
+  return `${amount} a week`;
 }
 
 /** Returns the one line that a goal's card shows. */
@@ -53,18 +52,18 @@ export function explainEstimate(
     case 'date':
       return {
         headline: `Around ${formatDayAndMonth(estimate.date, today)}`,
-        detail: `${formatCount(estimate.remainingDayCount, 'day')} from now. Over ${WINDOW_TEXT} you ${formatPace(metric, estimate.slopePerDay)}.`,
+        detail: `${formatCount(estimate.remainingDayCount, 'day')} from now, if you keep improving by ${formatPace(metric, estimate.slopePerDay)}.`,
       };
     case 'over_two_years':
       return {
         headline: 'More than 2 years',
-        detail: `Over ${WINDOW_TEXT} you ${formatPace(metric, estimate.slopePerDay)}. Try a closer target first.`,
+        detail: `Lately you improve by ${formatPace(metric, estimate.slopePerDay)}. Try a closer target first.`,
       };
     case 'not_reachable': {
       const isFlat = Math.abs(estimate.slopePerDay) <= FLOAT_TOLERANCE;
       return {
         headline: 'At current pace, not reachable',
-        detail: `Your results ${isFlat ? 'stayed level' : 'slipped'} over ${WINDOW_TEXT}. You get a date as soon as they trend the right way.`,
+        detail: `Your recent results have ${isFlat ? 'stayed level' : 'slipped'}. You get a date as soon as they trend the right way.`,
       };
     }
     case 'not_enough_data':

@@ -1,5 +1,6 @@
 import { getDailyBests, type DailyBest } from '../dailyBests';
 import { addDays, type LocalDate } from '../dates';
+import { getFreeWindowStart } from '../freeLimits';
 import { isTargetReached, type Goal } from '../goal';
 import type { Measurement } from '../measurement';
 import { calculateImprovement } from '../metrics';
@@ -7,7 +8,7 @@ import { FLOAT_TOLERANCE } from '../numbers';
 import { fitTrend, MIN_TREND_DAY_COUNT } from '../trend';
 
 /** Today and the 59 dates before it. */
-export const ESTIMATE_WINDOW_DAY_COUNT = 60;
+const ESTIMATE_WINDOW_DAY_COUNT = 60;
 const MAX_ESTIMATE_DAY_COUNT = 730;
 
 export type GoalEstimate =
@@ -16,13 +17,23 @@ export type GoalEstimate =
   | { type: 'over_two_years'; slopePerDay: number }
   | { type: 'date'; slopePerDay: number; date: LocalDate; remainingDayCount: number };
 
-/** Returns the daily bests that the estimate is based on. */
-export function getRecentDailyBests(
-  history: readonly Measurement[],
-  today: LocalDate,
-): DailyBest[] {
+function getRecentDailyBests(history: readonly Measurement[], today: LocalDate): DailyBest[] {
   const windowStart = addDays(today, 1 - ESTIMATE_WINDOW_DAY_COUNT);
   return getDailyBests(history.filter(({ localDate }) => localDate >= windowStart));
+}
+
+/** Returns the estimate's daily bests that a graph may show. The free window never hides the latest. */
+export function getVisibleDailyBests(
+  history: readonly Measurement[],
+  today: LocalDate,
+  isPro: boolean,
+): DailyBest[] {
+  const dailyBests = getRecentDailyBests(history, today);
+  if (isPro) return dailyBests;
+  const windowStart = getFreeWindowStart(today);
+  return dailyBests.filter(
+    (dailyBest) => dailyBest.localDate >= windowStart || dailyBest === dailyBests.at(-1),
+  );
 }
 
 /** Returns the best value of the date of the last measurement, or null for an empty `history`. */

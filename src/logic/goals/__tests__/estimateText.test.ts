@@ -20,9 +20,9 @@ it.each([
 });
 
 it.each([
-  ['standing', 0.1, 'gained 0.7 cm a week'],
-  ['sprint10', -0.01, 'cut 0.07 s a week'],
-  ['sprint10', -0.0001, 'cut less than 0.01 s a week'],
+  ['standing', 0.1, 'by 0.7 cm a week'],
+  ['sprint10', -0.01, 'by 0.07 s a week'],
+  ['sprint10', -0.0001, 'by less than 0.01 s a week'],
 ] as const)('explains a %s slope of %d as "%s"', (metric, slopePerDay, expectedText) => {
   const { detail } = explainEstimate({ ...DATE_ESTIMATE, slopePerDay }, metric, TODAY);
 

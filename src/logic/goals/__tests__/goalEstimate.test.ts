@@ -1,4 +1,4 @@
-import { estimateGoalDate, getLatestDailyBestValue } from '../goalEstimate';
+import { estimateGoalDate, getLatestDailyBestValue, getVisibleDailyBests } from '../goalEstimate';
 import { buildDailyHistory, buildHistory, TODAY } from './buildHistory';
 
 function estimateJump(targetValue, history) {
@@ -109,6 +109,39 @@ describe('estimateGoalDate', () => {
 
   it('returns today for a target that the latest daily best has reached', () => {
     expect(estimateJump(41, buildDailyHistory([40, 41, 42]))).toMatchObject({ date: TODAY });
+  });
+});
+
+describe('getVisibleDailyBests', () => {
+  function getVisibleValues(entries, isPro) {
+    return getVisibleDailyBests(buildHistory(entries), TODAY, isPro).map(({ value }) => value);
+  }
+
+  it.each([
+    [true, [40, 41]],
+    [false, [41]],
+  ])('with isPro %s returns %j', (isPro, expectedValues) => {
+    expect(
+      getVisibleValues(
+        [
+          [7, 40],
+          [6, 41],
+        ],
+        isPro,
+      ),
+    ).toEqual(expectedValues);
+  });
+
+  it('keeps the latest daily best when it is older than the free window', () => {
+    expect(
+      getVisibleValues(
+        [
+          [20, 40],
+          [10, 41],
+        ],
+        false,
+      ),
+    ).toEqual([41]);
   });
 });
 
