@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 
 import { STORAGE_ERROR_MESSAGE } from '@/constants/errorMessages';
@@ -26,6 +26,12 @@ async function launchWithFirstSetDone() {
 async function saveFirstSet() {
   await pressButton('Save workout');
   await pressButton('Save 1 of 6 sets');
+}
+
+async function saveWithFailingDraftRemoval({ services }) {
+  jest.spyOn(services.storage, 'multiRemove').mockRejectedValueOnce(new Error('Injected failure'));
+  await saveFirstSet();
+  await screen.findByText(STORAGE_ERROR_MESSAGE);
 }
 
 describe('log screen', () => {
@@ -58,6 +64,20 @@ describe('log screen', () => {
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(7);
   });
 
+  it('opens once on a double tap', async () => {
+    const app = await launchWorkouts();
+    const startButton = screen.getByRole('button', { name: 'Start Leg power' });
+    await act(async () => {
+      fireEvent.press(startButton);
+      fireEvent.press(startButton);
+    });
+    await screen.findByText('0 of 6 sets');
+
+    await pressButton('Back');
+
+    expect(app.getPathname()).toBe('/workouts');
+  });
+
   it('offers to complete all sets when none is ticked', async () => {
     await launchWorkouts();
     await pressButton('Start Leg power');
@@ -80,11 +100,7 @@ describe('log screen', () => {
 
   it('shows a storage failure and saves one log on the next attempt', async () => {
     const app = await launchWithFirstSetDone();
-    jest
-      .spyOn(app.services.storage, 'multiRemove')
-      .mockRejectedValueOnce(new Error('Injected failure'));
-    await saveFirstSet();
-    await screen.findByText(STORAGE_ERROR_MESSAGE);
+    await saveWithFailingDraftRemoval(app);
 
     await saveFirstSet();
 
@@ -163,6 +179,17 @@ describe('log in progress', () => {
     expect(await screen.findByRole('button', { name: /^Today: Leg power/ })).toBeOnTheScreen();
   });
 
+  it('is not resumed when its log was stored before the app closed', async () => {
+    const app = await launchWithFirstSetDone();
+    await saveWithFailingDraftRemoval(app);
+
+    app.restart();
+    await pressControl('tab', 'Workouts');
+    await pressButton('Start Leg power');
+
+    expect(await screen.findByText('0 of 6 sets')).toBeOnTheScreen();
+  });
+
   it('is removed by Discard', async () => {
     await launchWithFirstSetDone();
 
@@ -175,7 +202,7 @@ describe('log in progress', () => {
 });
 
 describe('saved logs', () => {
-  it('deletes a log, which leaves the streak', async () => {
+  it('deletes a log and removes its day from the streak', async () => {
     const app = await launchWorkouts({ logDaysAgo: [0] });
     await pressButton(LOG_ROW);
 
@@ -193,6 +220,17 @@ describe('saved logs', () => {
 
     expect(await screen.findByText('2 older logs are kept')).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: LOG_ROW })).toHaveLength(1);
+  });
+
+  it('mounts only part of a long history', async () => {
+    await launchWorkouts({
+      isPro: true,
+      logDaysAgo: Array.from({ length: 400 }, (_, daysAgo) => daysAgo),
+    });
+
+    await pressButton('See all logs');
+
+    expect((await screen.findAllByRole('button', { name: LOG_ROW })).length).toBeLessThan(40);
   });
 
   it('locks a link to a log before the free window', async () => {

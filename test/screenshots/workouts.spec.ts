@@ -140,13 +140,18 @@ test('long names and a log outside the free window', async ({ page, captureScree
     exercises: [{ name: 'W'.repeat(60), sets: 20, reps: 200, loadKg: 999.5, restS: 1800 }],
   });
   const oldLog = buildWorkoutLog(workout, 30);
-  await writeWorkouts([workout], [buildWorkoutLog(workout, 1), oldLog]);
+  const shortNameWorkout = buildWorkout(athlete.userId, { ...workout, name: 'Limits' });
+  await writeWorkouts([workout, shortNameWorkout], [buildWorkoutLog(workout, 1), oldLog]);
   await openWorkouts(page, athlete);
   await page.getByText('1 older log is kept').waitFor();
   await captureScreen('workouts/long-names-tab');
 
   await clickButton(page, /^Open Pre-season/);
   await captureScreen('workouts/long-names-workout');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Start Limits');
+  await captureScreen('workouts/long-names-log');
 
   await page.goto(`/workout/history/${oldLog.id}`);
   await page.getByText('This log is kept safe').waitFor();

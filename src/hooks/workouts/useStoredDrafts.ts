@@ -4,6 +4,8 @@ import { useCallback, useState } from 'react';
 import { logDraftSchema, type LogDraft } from '@/logic/workouts/logDraft';
 import { useSession } from '@/store/SessionContext';
 
+import { useWorkoutLogs } from './useWorkoutLogs';
+
 export const DRAFT_ROW_PREFIX = 'workoutDraft/';
 
 interface StoredDrafts {
@@ -14,6 +16,7 @@ interface StoredDrafts {
 /** Reads the logs in progress, at most one per workout, whenever the screen gains focus. */
 export function useStoredDrafts(): StoredDrafts {
   const { storage } = useSession();
+  const logs = useWorkoutLogs();
   const [state, setState] = useState<StoredDrafts>({ status: 'loading', drafts: [] });
   useFocusEffect(
     useCallback(() => {
@@ -23,5 +26,7 @@ export function useStoredDrafts(): StoredDrafts {
       );
     }, [storage]),
   );
-  return state;
+  // The app can close between storing a log and removing its draft.
+  const unsavedDrafts = state.drafts.filter(({ logId }) => !logs.some(({ id }) => id === logId));
+  return { status: state.status, drafts: unsavedDrafts };
 }

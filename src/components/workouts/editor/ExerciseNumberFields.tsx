@@ -9,10 +9,10 @@ import { NumberInput } from '../NumberInput';
 import type { ExerciseFieldProps } from './ExerciseNameField';
 
 const NUMBER_FIELDS = [
-  { name: 'sets', label: 'Sets', inputMode: 'numeric', placeholder: '' },
-  { name: 'reps', label: 'Reps', inputMode: 'numeric', placeholder: '' },
-  { name: 'loadKg', label: 'Load (kg)', inputMode: 'decimal', placeholder: '0' },
-  { name: 'restS', label: 'Rest (s)', inputMode: 'numeric', placeholder: '0' },
+  { name: 'sets', label: 'Sets', inputMode: 'numeric', placeholder: '', flex: 2 },
+  { name: 'reps', label: 'Reps', inputMode: 'numeric', placeholder: '', flex: 2 },
+  { name: 'loadKg', label: 'Load (kg)', inputMode: 'decimal', placeholder: '0', flex: 3 },
+  { name: 'restS', label: 'Rest (s)', inputMode: 'numeric', placeholder: '0', flex: 3 },
 ] as const;
 
 export function ExerciseNumberFields({
@@ -24,8 +24,8 @@ export function ExerciseNumberFields({
   return (
     <View style={styles.group}>
       <Row align="flex-end">
-        {NUMBER_FIELDS.map(({ name, label, inputMode, placeholder }) => (
-          <View key={name} style={[styles.group, styles.column]}>
+        {NUMBER_FIELDS.map(({ name, label, inputMode, placeholder, flex }) => (
+          <View key={name} style={[styles.group, { flex }]}>
             <AppText aria-hidden variant="captionStrong" color="textSecondary" align="center">
               {label}
             </AppText>
@@ -58,5 +58,4 @@ export function ExerciseNumberFields({
 
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
-  column: { flex: 1 },
 });

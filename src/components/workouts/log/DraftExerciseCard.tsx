@@ -77,7 +77,7 @@ export function DraftExerciseCard({ exercise: { target, sets }, onChangeSets }: 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
   header: { flexWrap: 'wrap', rowGap: 0 },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   actions: { marginTop: -spacing.xs },
   action: { flex: 1 },
 });

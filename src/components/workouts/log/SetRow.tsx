@@ -41,7 +41,7 @@ export function SetRow({ exerciseName, setIndex, set, onChange }: Props): ReactN
           {`Set ${setIndex + 1}`}
         </AppText>
         {SET_FIELDS.map(({ name, label, ...inputProps }) => (
-          <View key={name} style={styles.field}>
+          <View key={name} style={name === 'loadKg' ? styles.wideField : styles.field}>
             <NumberInput
               label={`${label}, ${setLabel}`}
               value={set[name]}
@@ -74,6 +74,7 @@ const createStyles = (colors: ThemeColors) =>
     set: { gap: spacing.xs },
     label: { width: 46 },
     field: { flex: 1 },
+    wideField: { flex: 1.3 },
     checked: { backgroundColor: colors.success },
     unchecked: {
       borderWidth: 1,

@@ -38,7 +38,7 @@ export function OwnWorkoutList(): ReactNode {
         <ListRow
           icon={Plus}
           title="Create a workout"
-          subtitle="Or start with your plan below"
+          subtitle="Or use your plan below"
           onPress={() => openWorkoutEditor()}
         />
       </CardList>

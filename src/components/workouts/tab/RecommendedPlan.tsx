@@ -22,7 +22,7 @@ function PlanRow({ workout, isDone }: { workout: RecommendedWorkout; isDone: boo
   const { dayNumber, focus } = workout.recommendation;
   const status = isDone
     ? 'Done this week'
-    : `${FOCUS_DISPLAY[focus].label} · ${estimateDurationMin(workout.exercises)} min`;
+    : `${FOCUS_DISPLAY[focus].label} · ${estimateDurationMin(workout.exercises)}\u00A0min`;
   return (
     <WorkoutRow
       workout={workout}
@@ -52,21 +52,24 @@ export function RecommendedPlan(): ReactNode {
       {criteria && (
         <>
           <CardList>
-            <Row>
-              <View style={styles.title}>
-                <AppText variant="heading">{`${POSITION_LABELS[criteria.position]} plan`}</AppText>
-                <AppText variant="secondary" color="textSecondary">
-                  {`${formatCount(criteria.trainingDaysPerWeek, 'day')} a week · Ages ${criteria.ageBand.replace('-', '–')}`}
-                </AppText>
-              </View>
-              {doneWorkouts.length > 0 && (
-                <Badge
-                  label={`${doneWorkouts.length} of ${workouts.length}`}
-                  color="success"
-                  icon={Check}
-                />
-              )}
-            </Row>
+            <View>
+              <Row>
+                <AppText
+                  variant="heading"
+                  style={styles.title}
+                >{`${POSITION_LABELS[criteria.position]} plan`}</AppText>
+                {doneWorkouts.length > 0 && (
+                  <Badge
+                    label={`${doneWorkouts.length} of ${workouts.length}`}
+                    color="success"
+                    icon={Check}
+                  />
+                )}
+              </Row>
+              <AppText variant="secondary" color="textSecondary">
+                {`${formatCount(criteria.trainingDaysPerWeek, 'day')} a week · Ages ${criteria.ageBand.replace('-', '–')}`}
+              </AppText>
+            </View>
             {workouts.map((workout) => (
               <PlanRow key={workout.id} workout={workout} isDone={doneWorkouts.includes(workout)} />
             ))}
