@@ -67,6 +67,7 @@ export function createAppConfig(rootPath: string): ExpoConfig {
       ],
       ['expo-media-library', { granularPermissions: [], savePhotosPermission: false }],
       `${rootPath}/plugins/withAsyncStorageSize.js`,
+      `${rootPath}/plugins/withLeftToRightLayout.js`,
     ],
     experiments: { typedRoutes: true },
     extra: { settings },
