@@ -1,9 +1,9 @@
 // The functions that take no dependency from the entry point.
-export * from './account/requestDeletion';
-export * from './cards/createCard';
-export * from './goals/deleteGoal';
-export * from './goals/saveGoal';
-export * from './measurements/deleteMeasurement';
-export * from './measurements/saveMeasurement';
-export * from './measurements/submitMeasurement';
-export * from './workouts/getRecommended';
+export { requestDeletion } from './account/requestDeletion';
+export { createCard } from './cards/createCard';
+export { deleteGoal } from './goals/deleteGoal';
+export { saveGoal } from './goals/saveGoal';
+export { deleteMeasurement } from './measurements/deleteMeasurement';
+export { saveMeasurement } from './measurements/saveMeasurement';
+export { submitMeasurement } from './measurements/submitMeasurement';
+export { getRecommended } from './workouts/getRecommended';

@@ -52,6 +52,7 @@ const COLLECTIONS = [
   { path: `${USER_PATH}/cards/document-id`, ...SERVER_DOCUMENT, ownerOperations: ['get', 'list'] },
   { path: `entitlements/${OWNER_ID}`, ...SERVER_DOCUMENT, ownerOperations: ['get'] },
   { path: `deletionRequests/${OWNER_ID}`, ...SERVER_DOCUMENT, ownerOperations: ['get'] },
+  { path: 'purchaseOwners/document-id', ...SERVER_DOCUMENT, ownerOperations: [] },
   { path: 'workoutTemplates/document-id', ...SERVER_DOCUMENT, ownerOperations: [] },
   { path: `${USER_PATH}/unlisted/document-id`, ...SERVER_DOCUMENT, ownerOperations: [] },
 ];
