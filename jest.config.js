@@ -15,7 +15,12 @@ const ES_MODULE_PACKAGES = [
 
 const sharedConfig = {
   setupFiles: ['<rootDir>/test/support/environmentSetup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro also loads this source. The CommonJS build gets no worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   resolver: '<rootDir>/test/support/jestResolver.js',
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,

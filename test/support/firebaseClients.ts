@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
@@ -12,6 +13,9 @@ import { createAthlete } from '../../dev/seed/createAthlete';
 
 const clients = [];
 
+// Loading a test file can block the event loop for longer than the emulators keep an idle
+// connection open. This lets Node notice the closed connections before it reuses one.
+beforeAll(() => setTimeout(10));
 afterAll(() => Promise.all(clients.map((client) => deleteApp(client.auth.app))));
 
 /** Returns a client of the emulators, signed in when `account` is given. */
