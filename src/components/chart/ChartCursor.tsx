@@ -6,6 +6,8 @@ import type { Box } from '@/logic/progress/geometry';
 import { useColors, useStyles } from '@/store/ThemeContext';
 import { radius, type ThemeColors } from '@/theme';
 
+import { RecordSymbol } from './RecordSymbol';
+
 const RING_SIZE = 22;
 
 interface Props {
@@ -26,7 +28,11 @@ export function ChartCursor({ point: { x, y, best }, plot }: Props): ReactNode {
         testID="chart-cursor"
         style={[styles.ring, { left: x - RING_SIZE / 2, top: y - RING_SIZE / 2 }]}
       >
-        <View style={isPR ? styles.diamond : [styles.dot, { backgroundColor: colors[metric] }]} />
+        {isPR ? (
+          <RecordSymbol />
+        ) : (
+          <View style={[styles.dot, { backgroundColor: colors[metric] }]} />
+        )}
       </View>
     </>
   );
@@ -53,10 +59,4 @@ const createStyles = (colors: ThemeColors) =>
       pointerEvents: 'none',
     },
     dot: { width: 10, height: 10, borderRadius: radius.pill },
-    diamond: {
-      width: 9,
-      height: 9,
-      backgroundColor: colors.personalRecord,
-      transform: [{ rotate: '45deg' }],
-    },
   });

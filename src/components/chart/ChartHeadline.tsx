@@ -35,8 +35,8 @@ function formatLatestDate({ summary: { latest }, today }: ProgressSeries): strin
 
 /** Shows the selected point, or else the latest value and the change over the period. */
 export function ChartHeadline({ series, selectedBest, onClearSelection }: Props): ReactNode {
-  const change = describeChange(series);
-  const { value } = selectedBest ?? series.summary.latest;
+  const change = selectedBest ? null : describeChange(series);
+  const { value, measurement } = selectedBest ?? series.summary.latest;
   return (
     <View testID="chart-headline" style={styles.headline}>
       <AppText
@@ -53,13 +53,10 @@ export function ChartHeadline({ series, selectedBest, onClearSelection }: Props)
       <Row justify="space-between">
         <MetricValue metric={series.metric} value={value} variant="numberXLarge" />
         <View style={styles.badge}>
-          {selectedBest ? (
-            <RecordStatusBadge
-              measurement={selectedBest.measurement}
-              currentRecord={series.currentRecord}
-            />
+          {change ? (
+            <Badge label={change.text} {...CHANGE_BADGES[change.direction]} />
           ) : (
-            change && <Badge label={change.text} {...CHANGE_BADGES[change.direction]} />
+            <RecordStatusBadge measurement={measurement} currentRecord={series.currentRecord} />
           )}
         </View>
       </Row>

@@ -29,7 +29,7 @@ export function ChartLabels({ layout }: { layout: ChartLayout }): ReactNode {
         </AppText>
       ))}
       {timeTicks.map(({ x, label }) => {
-        const width = estimateLabelWidth(label.length + 1, size);
+        const width = 2 * estimateLabelWidth(label.length, size);
         return (
           <AppText
             key={x}

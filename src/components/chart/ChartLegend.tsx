@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Row } from '@/components/ui';
 import type { ChartLayout } from '@/logic/progress/chartLayout';
@@ -9,10 +9,22 @@ import { useColors, useStyles } from '@/store/ThemeContext';
 import { radius, spacing, type ThemeColors } from '@/theme';
 
 import { ATTEMPT_OPACITY } from './markerPaths';
+import { RecordSymbol } from './RecordSymbol';
 
 interface Props {
   series: ProgressSeries;
   layout: ChartLayout;
+}
+
+function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+  return (
+    <Row gap="xs">
+      {children}
+      <AppText variant="numberCaption" color="textSecondary">
+        {label}
+      </AppText>
+    </Row>
+  );
 }
 
 /** Names only the marks that `layout` draws. */
@@ -20,32 +32,46 @@ export const ChartLegend = memo(function ChartLegend({ series, layout }: Props):
   const colors = useColors();
   const styles = useStyles(createStyles);
 
-  function renderItem(label: string, symbolStyle: StyleProp<ViewStyle>): ReactNode {
+  if (series.summary.first === series.summary.latest) {
     return (
-      <View style={styles.item}>
-        <View style={symbolStyle} />
-        <AppText variant="numberCaption" color="textSecondary">
-          {label}
-        </AppText>
-      </View>
+      <AppText variant="numberCaption" color="textSecondary" align="center" style={styles.legend}>
+        Measure on another day to draw your line
+      </AppText>
     );
   }
-
-  const lineStyle = [styles.line, { backgroundColor: colors[series.metric] }];
   return (
-    <Row gap="md" justify="center" style={styles.legend}>
-      {renderItem(AGGREGATION_LABELS[series.aggregation], lineStyle)}
-      {layout.attempts.length > 0 && renderItem('Attempt', styles.attempt)}
-      {layout.recordMarkers.length > 0 && renderItem('Record', styles.record)}
-      {layout.trendLine && renderItem('Trend', styles.trend)}
-    </Row>
+    <View style={[styles.legend, styles.items]}>
+      <LegendItem label={AGGREGATION_LABELS[series.aggregation]}>
+        <View style={[styles.line, { backgroundColor: colors[series.metric] }]} />
+      </LegendItem>
+      {layout.attempts.length > 0 && (
+        <LegendItem label="Attempt">
+          <View style={styles.attempt} />
+        </LegendItem>
+      )}
+      {layout.recordMarkers.length > 0 && (
+        <LegendItem label="Record">
+          <RecordSymbol />
+        </LegendItem>
+      )}
+      {layout.trendLine && (
+        <LegendItem label="Trend">
+          <View style={styles.trend} />
+        </LegendItem>
+      )}
+    </View>
   );
 });
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    legend: { flexWrap: 'wrap', rowGap: 0, marginTop: spacing.md, paddingHorizontal: spacing.sm },
-    item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    legend: { marginTop: spacing.md, paddingHorizontal: spacing.sm },
+    items: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: spacing.md,
+    },
     line: { width: 12, height: 3, borderRadius: radius.pill },
     attempt: {
       width: 5,
@@ -53,12 +79,6 @@ const createStyles = (colors: ThemeColors) =>
       borderRadius: radius.pill,
       backgroundColor: colors.textSecondary,
       opacity: ATTEMPT_OPACITY,
-    },
-    record: {
-      width: 7,
-      height: 7,
-      backgroundColor: colors.personalRecord,
-      transform: [{ rotate: '45deg' }],
     },
     // The two side borders are the dashes.
     trend: {

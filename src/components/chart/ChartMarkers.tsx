@@ -6,6 +6,7 @@ import type { Metric } from '@/logic/metrics';
 import type { ChartLayout } from '@/logic/progress/chartLayout';
 import { formatMetricValue } from '@/logic/valueFormat';
 import { useColors } from '@/store/ThemeContext';
+import { RECORD_FILL_COLOR } from '@/theme/chartColors';
 
 import { ATTEMPT_OPACITY, getCirclePath, getDiamondPath, getOverflowPath } from './markerPaths';
 
@@ -17,10 +18,14 @@ interface Props {
 export function ChartMarkers({ layout, metric }: Props): ReactNode {
   const colors = useColors();
   const { size, points, attempts, dotMarkers, recordMarkers } = layout;
+  const lastPoint = points.at(-1);
   const outliers = [...points, ...attempts].filter(({ overflow }) => overflow);
 
   return (
     <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+      {lastPoint && (
+        <Path d={getCirclePath(lastPoint, 12)} fill={colors[metric]} fillOpacity={0.18} />
+      )}
       {attempts.length > 0 && (
         <Path
           d={attempts.map((attempt) => getCirclePath(attempt, 2)).join('')}
@@ -49,9 +54,9 @@ export function ChartMarkers({ layout, metric }: Props): ReactNode {
         <Path
           key={point.best.measurement.id}
           testID={`record-point-${formatMetricValue(metric, point.best.value)}`}
-          d={getDiamondPath(point, 6.5)}
-          fill={colors.personalRecord}
-          stroke={colors.surface}
+          d={getDiamondPath(point, 5)}
+          fill={RECORD_FILL_COLOR}
+          stroke={colors.personalRecord}
           strokeWidth={1.5}
         />
       ))}

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Card } from '@/components/ui';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
+import { useChartSize } from '@/hooks/progress/useChartSize';
 import { usePointSelection } from '@/hooks/progress/usePointSelection';
 import { buildChartLayout } from '@/logic/progress/chartLayout';
 import type { Guide } from '@/logic/progress/guides';
@@ -15,7 +16,6 @@ import { ChartCursor } from './ChartCursor';
 import { ChartHeadline } from './ChartHeadline';
 import { ChartLegend } from './ChartLegend';
 import { ChartPlot } from './ChartPlot';
-import { useChartSize } from '@/hooks/progress/useChartSize';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

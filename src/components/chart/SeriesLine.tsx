@@ -27,7 +27,11 @@ export function SeriesLine({ layout: { points, plot, size }, color }: Props): Re
 
   const plotHeight = plot.bottom - plot.top;
   return (
-    <View testID="series-line" style={[styles.layer, { top: plot.top - TOP_PADDING + 1 }]}>
+    <View
+      aria-hidden
+      testID="series-line"
+      style={[styles.layer, { top: plot.top - TOP_PADDING + 1 }]}
+    >
       <LineChart
         data={points.map(({ x, y }) => ({
           x,

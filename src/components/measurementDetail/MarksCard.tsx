@@ -20,10 +20,10 @@ function Mark({ name, frameIndex, align }: MarkProps): ReactNode {
   return (
     <View accessible aria-label={`${name}: frame ${frameIndex}`} style={styles.mark}>
       <AppText variant="caption" color="textSecondary" align={align}>
-        {name}
+        {name} frame
       </AppText>
       <AppText variant="number" align={align}>
-        Frame {frameIndex}
+        {frameIndex}
       </AppText>
     </View>
   );

@@ -14,6 +14,7 @@ import type { Measurement } from '@/logic/measurement';
 
 import { MarksCard } from './MarksCard';
 import { MeasurementHero } from './MeasurementHero';
+import { MeasurementStill } from './MeasurementStill';
 
 interface Props {
   measurement: Measurement;
@@ -45,6 +46,7 @@ export function MeasurementDetailScreen({ measurement, currentRecord }: Props): 
       }
     >
       <MeasurementHero measurement={measurement} currentRecord={currentRecord} />
+      <MeasurementStill measurementId={measurement.id} />
       <MarksCard input={measurement} />
       <MeasurementStats input={measurement} />
       {isLowFrameRate(measurement.fps) && (

@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Video from 'lucide-react-native/icons/video';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 

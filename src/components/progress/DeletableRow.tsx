@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -26,11 +26,12 @@ export function DeletableRow({
 }: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles(createStyles);
   const deletion = useAsyncAction(onDelete);
+  const [isOpen, setIsOpen] = useState(false);
 
   function renderDeleteButton(): ReactNode {
     return (
       <Touchable
-        aria-hidden
+        aria-hidden={!isOpen}
         label={DELETE_ACTION.label}
         onPress={() => deletion.run()}
         style={styles.deleteButton}
@@ -46,12 +47,15 @@ export function DeletableRow({
   return (
     <ReanimatedSwipeable
       renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
       overshootFriction={8}
+      containerStyle={styles.container}
       childrenContainerStyle={styles.backdrop}
     >
       <TouchableCard
         label={label}
-        onPress={onPress}
+        onPress={isOpen ? undefined : onPress}
         accessibilityActions={[DELETE_ACTION]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === DELETE_ACTION.name) void deletion.run();
@@ -66,6 +70,7 @@ export function DeletableRow({
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
+    container: { overflow: 'visible' },
     // Keeps the button from showing through the card while the card is pressed.
     backdrop: { borderRadius: radius.md, backgroundColor: colors.background },
     card: { paddingVertical: spacing.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SectionLabel } from '@/components/ui';
@@ -19,6 +19,7 @@ interface Props extends Pick<
   FlatListProps<ProgressRow>,
   'ListHeaderComponent' | 'ListFooterComponent' | 'refreshControl'
 > {
+  ref?: Ref<FlatList<ProgressRow>>;
   rows: readonly ProgressRow[];
   today: LocalDate;
   currentRecord: Measurement | undefined;

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, ListRow } from '@/components/ui';
+import { Card, Icon, ListRow } from '@/components/ui';
 import { REJECTION_MESSAGES } from '@/constants/errorMessages';
 import { formatTimeOfDay } from '@/logic/dateFormat';
 import { formatFrameRate } from '@/logic/valueFormat';
@@ -39,7 +40,7 @@ export function PendingMeasurementRow({ measurement, onDelete }: Props): ReactNo
     );
   }
 
-  const details = [formatTimeOfDay(measuredAt), formatFrameRate(fps), 'waiting to sync'];
+  const details = [formatTimeOfDay(measuredAt), formatFrameRate(fps)];
   return (
     <DeletableRow
       label={['Pending', ...details].join(', ')}
@@ -51,6 +52,7 @@ export function PendingMeasurementRow({ measurement, onDelete }: Props): ReactNo
         iconColor="textSecondary"
         title="Pending"
         subtitle={details.join(' · ')}
+        trailing={<Icon icon={ChevronRight} color="textSecondary" />}
       />
     </DeletableRow>
   );

@@ -7,6 +7,9 @@ import { isPeriodLocked, PERIOD_LABELS, PERIODS, type Period } from '@/logic/pro
 import { useColors, useStyles } from '@/store/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing, type ThemeColors } from '@/theme';
 
+/** The five labels and four locks share one row of a 360 pt screen. */
+const MAX_LABEL_FONT_SCALE = 1.1;
+
 interface Props {
   selectedPeriod: Period;
   isPro: boolean;
@@ -29,7 +32,7 @@ export function PeriodSelector({ selectedPeriod, isPro, onSelect }: Props): Reac
             label={isLocked ? `${label}, locked` : label}
             aria-checked={isSelected}
             onPress={() => onSelect(period)}
-            style={styles.segment}
+            style={[styles.segment, isLocked && styles.lockedSegment]}
           >
             {isSelected && <View style={styles.indicator} />}
             {isLocked && <Lock size={11} color={colors.textSecondary} />}
@@ -37,7 +40,7 @@ export function PeriodSelector({ selectedPeriod, isPro, onSelect }: Props): Reac
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'background' : 'textSecondary'}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               style={styles.label}
             >
               {label}
@@ -67,8 +70,9 @@ const createStyles = (colors: ThemeColors) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 3,
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.sm,
     },
+    lockedSegment: { paddingHorizontal: 0 },
     indicator: {
       position: 'absolute',
       inset: 3,

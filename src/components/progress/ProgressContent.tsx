@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View, type FlatList } from 'react-native';
 
 import { ProgressChart } from '@/components/chart/ProgressChart';
 import { HiddenHistoryCard } from '@/components/history/HiddenHistoryCard';
 import { MetricSelector } from '@/components/ui';
 import { useDeleteMeasurement } from '@/hooks/progress/useDeleteMeasurement';
-import { useProgressData } from '@/hooks/progress/useProgressData';
+import { useProgressData, type ProgressRow } from '@/hooks/progress/useProgressData';
 import { useProgressSelection } from '@/hooks/progress/useProgressSelection';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsPro } from '@/hooks/useEntitlement';
@@ -32,6 +32,12 @@ export function ProgressContent(): ReactNode {
   const deleteMeasurement = useDeleteMeasurement();
   const refresh = useAsyncAction(() => session.sync());
   const isLoading = selection.isLoading || data.isLoading;
+  const listRef = useRef<FlatList<ProgressRow>>(null);
+
+  // A link can change the metric while the graph is scrolled out of view.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [metric]);
 
   function renderChart(): ReactNode {
     if (isLoading) return <LoadingChart />;
@@ -47,6 +53,7 @@ export function ProgressContent(): ReactNode {
 
   return (
     <MeasurementList
+      ref={listRef}
       rows={selection.isLoading ? [] : data.rows}
       today={today}
       currentRecord={series?.currentRecord}

@@ -8,6 +8,7 @@ import { playSelectionHaptic } from '@/services/haptics';
 /** A touch that first moves this far sideways is a drag; one that moves vertically scrolls. */
 const DRAG_THRESHOLD = 6;
 const SCROLL_THRESHOLD = 10;
+const HOLD_DURATION_MS = 400;
 
 interface PointSelection {
   selectedPoint: ChartPoint | undefined;
@@ -29,7 +30,7 @@ export function usePointSelection(points: readonly ChartPoint[]): PointSelection
     function selectNearestPoint({ x }: { x: number }): void {
       setSelectedBest(findNearestPoint(points, x)?.best);
     }
-    return Gesture.Race(
+    return Gesture.Simultaneous(
       Gesture.Pan()
         .withTestId('chart-drag')
         .runOnJS(true)
@@ -42,6 +43,7 @@ export function usePointSelection(points: readonly ChartPoint[]): PointSelection
         .runOnJS(true)
         .maxDistance(SCROLL_THRESHOLD)
         .onStart(selectNearestPoint),
+      Gesture.LongPress().runOnJS(true).minDuration(HOLD_DURATION_MS).onStart(selectNearestPoint),
     );
   }, [points]);
 

@@ -5,7 +5,7 @@ import type { DailyBest } from '../dailyBests';
 import { compareByMeasuredAt } from '../measurement';
 import { isSprint } from '../metrics';
 import { clamp, roundHalfUp } from '../numbers';
-import { getTrendValue } from '../trend';
+import { fitTrend, getTrendValue } from '../trend';
 import { formatValueWithUnit } from '../valueFormat';
 import {
   clipSegment,
@@ -141,8 +141,11 @@ export function buildChartLayout(
     return { x: getX(dayIndex), ...positionValue(value) };
   }
 
-  function getTrendLine(): Segment | null {
-    const { trend, first, latest } = series.summary;
+  /** Fits the drawn points: a fit of all daily bests would run below a line of monthly bests. */
+  function getTrendLine(points: readonly ChartPoint[]): Segment | null {
+    const { first, latest } = series.summary;
+    const drawnBests = points.filter(({ overflow }) => !overflow).map(({ best }) => best);
+    const trend = fitTrend(drawnBests) ?? series.summary.trend;
     if (!trend) return null;
     const getEndpoint = ({ dayIndex }: DailyBest): Position => ({
       x: getX(dayIndex),
@@ -155,6 +158,7 @@ export function buildChartLayout(
   const positionedGuides = guides.map((guide) => ({ ...guide, ...positionValue(guide.value) }));
   const recordMarkers = selectRecordMarkers(points);
   const hasRoomForDots = points.length * MIN_DOT_MARKER_DISTANCE <= plot.right - plot.left;
+  const dotPoints = hasRoomForDots ? points : points.slice(-1);
   const labelRequests = getLabelRequests(series, positionedGuides, points, plot);
 
   return {
@@ -164,11 +168,9 @@ export function buildChartLayout(
     valueTicks: valueAxis.ticks.map(({ value, label }) => ({ y: getY(value), label })),
     points,
     recordMarkers,
-    dotMarkers: hasRoomForDots
-      ? selectSpacedPositions(points, MIN_DOT_MARKER_DISTANCE, recordMarkers)
-      : [],
+    dotMarkers: selectSpacedPositions(dotPoints, MIN_DOT_MARKER_DISTANCE, recordMarkers),
     attempts: series.attempts.map(positionPoint),
-    trendLine: getTrendLine(),
+    trendLine: getTrendLine(points),
     guideLines: positionedGuides.filter(({ overflow }) => !overflow),
     labels: placeLabels(labelRequests, points, plot, size),
   };

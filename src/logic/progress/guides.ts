@@ -1,9 +1,10 @@
+import { least } from 'd3-array';
+
 import type { Goal } from '../goal';
-import type { Sport } from '../profile';
 import { calculateImprovement, type Metric } from '../metrics';
+import type { Sport } from '../profile';
 import { REFERENCE_HEIGHTS } from '../referenceHeights';
 import { formatTargetValue } from '../valueFormat';
-import { least } from 'd3-array';
 
 /** A value to compare the series with. */
 export interface Guide {

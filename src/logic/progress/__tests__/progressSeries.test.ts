@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 
-import { fromDayIndex } from '../../dates';
 import { buildSeries, TODAY, toDailyEntries } from './fixtures';
+import { fromDayIndex } from '../../dates';
 
 const getValues = (points) => points.map(({ value }) => value);
 const getAxisDates = (series) => [series.startDayIndex, series.endDayIndex].map(fromDayIndex);

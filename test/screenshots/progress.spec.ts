@@ -1,0 +1,105 @@
+import { createFreeAthleteSeed, createProAthleteSeed } from '../../dev/seed/testAthletes';
+import { test } from '../support/browserTest';
+import { buildDailySeeds } from '../support/progressSeeds';
+import { createMeasurementSave, createOutboxEntries } from '../sync/operations';
+
+const METRIC_NAMES = ['Standing', 'Approach', 'Reach', 'Sprint'];
+const PERIOD_NAMES = ['7 days', '30 days', '90 days', '1 year', 'All'];
+
+const STATES = {
+  'never-measured': {},
+  'nothing-in-period': { measurements: [{ metric: 'standing', value: 45, daysAgo: 10 }] },
+  'one-point': { measurements: buildDailySeeds('standing', [45.3]) },
+  'equal-values': { measurements: buildDailySeeds('standing', [45, 45, 45, 45], 2) },
+  decline: { measurements: buildDailySeeds('standing', [47.2, 46.4, 46.8, 44.9], 2) },
+  outlier: {
+    isPro: true,
+    measurements: buildDailySeeds('standing', [43.2, 44.1, 43.8, 122.6, 45, 44.6, 46.2, 46.9], 4),
+  },
+  'distant-goal': {
+    measurements: buildDailySeeds('standing', [44.1, 45, 44.6, 46.2], 2),
+    goals: [{ metric: 'standing', targetValue: 80 }],
+  },
+};
+
+for (const metricName of METRIC_NAMES) {
+  test(`${metricName} in each period`, async ({ page, openApp, captureScreen }) => {
+    await openApp(createProAthleteSeed(), '/progress');
+    await page.getByRole('slider').waitFor();
+    await page.getByRole('radio', { name: metricName }).click();
+    for (const periodName of PERIOD_NAMES) {
+      await page.getByRole('radio', { name: periodName }).click();
+      await captureScreen(`progress/${metricName}-${periodName}`.toLowerCase().replace(' ', '-'));
+    }
+  });
+}
+
+for (const [stateName, seed] of Object.entries(STATES)) {
+  test(`state ${stateName}`, async ({ page, openApp, captureScreen }) => {
+    await openApp(seed, '/progress');
+    await page
+      .getByRole('slider')
+      .or(page.getByRole('button', { name: 'Measure now' }))
+      .waitFor();
+    await captureScreen(`progress/${stateName}`);
+  });
+}
+
+test('state loading and failed download', async ({ page, openApp, captureScreen }) => {
+  await page.route(/runQuery/, (route) => {
+    if (!route.request().postData()?.includes('"measurements"')) return route.continue();
+  });
+  await openApp({}, '/progress');
+  await page.getByLabel('Loading your progress').waitFor();
+  await captureScreen('progress/loading');
+
+  await page.getByText('Your results haven’t loaded').waitFor();
+  await captureScreen('progress/failed-download');
+});
+
+test('free plan and selection', async ({ page, openApp, captureScreen }) => {
+  await openApp(createFreeAthleteSeed(), '/progress?metric=reach');
+  await page.getByRole('slider').waitFor();
+  await captureScreen('progress/free-reach');
+
+  await page.getByRole('radio', { name: 'Sprint' }).click();
+  await page.getByRole('slider', { name: /sprint/ }).click();
+  await captureScreen('progress/selection');
+});
+
+test('measurement detail and Undo', async ({ page, openApp, captureScreen }) => {
+  await openApp(
+    { measurements: buildDailySeeds('reach', [296.2, 298.6]) },
+    '/progress?metric=reach',
+  );
+  await page.getByRole('button', { name: /^298.6 cm/ }).click();
+  await page.getByRole('button', { name: 'Make card' }).waitFor();
+  await captureScreen('progress/detail');
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureScreen('progress/undo');
+});
+
+test('list with pending, rejected and swiped rows', async ({ page, openApp, captureScreen }) => {
+  const { userId } = await openApp({
+    measurements: buildDailySeeds('standing', [44, 45.3, 46.7], 5),
+  });
+  await page.evaluate(
+    (entries) => Object.assign(localStorage, Object.fromEntries(entries)),
+    createOutboxEntries(userId, [
+      createMeasurementSave(),
+      createMeasurementSave({ input: { fps: 120 } }),
+    ]),
+  );
+  await page.route(/saveMeasurement/, (route) =>
+    route.request().postData()?.includes('"fps":120') ? route.abort() : route.continue(),
+  );
+  await page.goto('/progress');
+  await page.getByText('Not saved', { exact: true }).waitFor();
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.getByText('1 older jump is kept').scrollIntoViewIfNeeded();
+  const row = page.getByRole('button', { name: /^46.7 cm/ });
+  await row.dragTo(row, { targetPosition: { x: 10, y: 30 }, steps: 8, force: true });
+  await captureScreen('progress/list');
+});
