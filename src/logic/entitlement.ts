@@ -7,9 +7,19 @@ export type Plan = (typeof PLANS)[number];
 
 export const entitlementSchema = z.object({
   userId: z.string(),
+  /** Stays true after `expiresAt`, so that earlier times still count as Pro. A refund clears it. */
   isPro: z.boolean(),
   plan: z.enum(PLANS).nullable(),
   expiresAt: epochMsSchema.nullable(),
+  /** Absent when an administrator granted Pro. */
+  purchase: z
+    .object({
+      billingProvider: z.string(),
+      id: z.string(),
+      willRenew: z.boolean(),
+      verifiedAt: epochMsSchema,
+    })
+    .optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
@@ -19,10 +29,14 @@ export function isProAt(entitlement: Entitlement | null, time: EpochMs): boolean
   return entitlement.expiresAt > time;
 }
 
+const storePurchaseSchema = z.strictObject({
+  billingProvider: z.string().max(32),
+  /** An App Store transaction id or a Google Play purchase token. */
+  purchaseToken: z.string().min(1).max(1024),
+});
+export type StorePurchase = z.infer<typeof storePurchaseSchema>;
+
 export const syncEntitlementContract = {
-  request: z.strictObject({
-    billingProvider: z.string().max(32),
-    purchaseToken: z.string().min(1).max(8192),
-  }),
+  request: storePurchaseSchema,
   response: z.object({ isPro: z.boolean() }),
 };

@@ -1,0 +1,19 @@
+import type { CallableResponse } from '@/logic/callables';
+import type { CallableFunction, CallableOptions } from 'firebase-functions/https';
+
+import { defineCallable } from '../defineCallable';
+import type { PurchaseVerifiers } from './purchaseVerifier';
+import { syncPurchase } from './syncPurchase';
+
+export function defineSyncEntitlement(
+  loadVerifiers: () => Promise<PurchaseVerifiers>,
+  options?: CallableOptions,
+): CallableFunction<unknown, Promise<CallableResponse<'syncEntitlement'>>> {
+  return defineCallable(
+    'syncEntitlement',
+    async (purchase, userId) => ({
+      isPro: await syncPurchase(await loadVerifiers(), userId, purchase),
+    }),
+    options,
+  );
+}
