@@ -1,7 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen, ScreenHeader } from '@/components/ui';
+import { Paywall } from '@/components/paywall/Paywall';
+import { FREE_LIMITS } from '@/logic/freeLimits';
 
 export default function PaywallRoute(): ReactNode {
-  return <Screen header={<ScreenHeader title="Leapmark Pro" />} />;
+  const params = useLocalSearchParams<{ limit?: string }>();
+  return <Paywall limit={FREE_LIMITS.find((limit) => limit === params.limit)} />;
 }
