@@ -6,7 +6,7 @@ import { calculateSeekTimeS } from './seekTargets';
 import { findFrameIndex, getLastFrameIndex, type VideoTimeline } from './timeline';
 
 /** expo-video has no seek-completed event, so seeks are throttled by time. */
-export const MIN_SEEK_INTERVAL_MS = 33;
+const MIN_SEEK_INTERVAL_MS = 33;
 const TIME_UPDATE_INTERVAL_S = 0.05;
 
 export interface FramePlayerState {
@@ -113,18 +113,29 @@ export class FramePlayer {
     this.requestSeek();
   }
 
+  /**
+   * Shows the current frame again. The picture can be a few frames ahead after a pause, and Android
+   * draws the next decoded frame when the video comes back on screen.
+   */
+  redrawFrame(): void {
+    const { status, frameIndex, isPlaying } = this.state;
+    if (status !== 'ready' || isPlaying) return;
+    // ExoPlayer ignores a seek to its current position, so it visits a neighboring frame first.
+    if (this.platform === 'android') this.sendSeek(frameIndex === 0 ? 1 : frameIndex - 1);
+    this.requestSeek();
+  }
+
   private readFrameIndex(): number {
     return this.state.isPlaying
       ? findFrameIndex(this.timeline, this.videoPlayer.currentTime)
       : this.state.frameIndex;
   }
 
-  /** The picture can be a few frames from `currentTime` after a pause, so this seeks again. */
   private stopAt(frameIndex: number): void {
     this.setState({ frameIndex, isPlaying: false });
     this.videoPlayer.pause();
     this.videoPlayer.timeUpdateEventInterval = 0;
-    this.requestSeek();
+    this.redrawFrame();
   }
 
   /** Android returns to `loading` on every seek, so only the first `readyToPlay` counts. */
@@ -154,13 +165,9 @@ export class FramePlayer {
     else this.isSeekPending = true;
   }
 
-  private sendSeek(): void {
+  private sendSeek(frameIndex = this.state.frameIndex): void {
     this.cancelSeek();
-    this.videoPlayer.currentTime = calculateSeekTimeS(
-      this.timeline,
-      this.state.frameIndex,
-      this.platform,
-    );
+    this.videoPlayer.currentTime = calculateSeekTimeS(this.timeline, frameIndex, this.platform);
     this.seekTimer = setTimeout(() => {
       this.seekTimer = undefined;
       if (this.isSeekPending) this.sendSeek();

@@ -25,7 +25,7 @@ export function calculatePlaybackFps(timestampsS: Float64Array): number {
 }
 
 /** Returns whether the file plays slowly enough to be a slow-motion export. */
-function canBeSlowMotion({ playbackFps }: VideoTimeline): boolean {
+export function canBeSlowMotion({ playbackFps }: VideoTimeline): boolean {
   return Math.round(playbackFps) <= MAX_SLOW_MOTION_PLAYBACK_FPS;
 }
 

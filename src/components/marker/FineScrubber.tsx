@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { useId, useMemo, useState, type ReactNode } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import Svg, { ClipPath, Defs, G, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { ClipPath, Defs, G, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { usePlayerValue } from '@/hooks/marker/useFramePlayer';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -57,59 +57,58 @@ export function FineScrubber({ metric, player, marks }: MarkerProps): ReactNode 
       player={player}
       gesture={gesture}
       stepSize={1}
+      width={width}
       onWidthChange={setWidth}
     >
-      <Svg width={width} height={HEIGHT}>
-        <Defs>
-          <LinearGradient
-            id={gradientId}
-            gradientUnits="userSpaceOnUse"
-            x1={0}
-            y1={0}
-            x2={width}
-            y2={0}
-          >
-            <Stop offset={0} stopColor={colors.textSecondary} stopOpacity={0.05} />
-            <Stop offset={0.5} stopColor={colors.textSecondary} />
-            <Stop offset={1} stopColor={colors.textSecondary} stopOpacity={0.05} />
-          </LinearGradient>
-          <ClipPath id={clipId}>
-            <Rect width={width} height={HEIGHT} rx={radius.md} />
-          </ClipPath>
-        </Defs>
-        <G clipPath={`url(#${clipId})`}>
-          <Rect
-            width={width}
-            height={HEIGHT}
-            rx={radius.md}
-            fill={colors.surface}
-            stroke={colors.border}
-            strokeWidth={2}
-          />
-          <Path
-            d={visibleIndexes.map((index) => createTickPath(index, getFrameX(index))).join('')}
-            stroke={`url(#${gradientId})`}
-            strokeWidth={1.5}
-            strokeLinecap="round"
-          />
-          <MarkOverlay
-            marks={marks}
-            color={colors[metric]}
-            rangeHeight={HEIGHT}
-            rangeOpacity={0.12}
-            getFrameX={getFrameX}
-          />
-        </G>
-        <Line
-          x1={centerX}
-          x2={centerX}
-          y1={5}
-          y2={HEIGHT - 5}
-          stroke={colors[metric]}
-          strokeWidth={3}
+      <Defs>
+        <LinearGradient
+          id={gradientId}
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          y1={0}
+          x2={width}
+          y2={0}
+        >
+          <Stop offset={0} stopColor={colors.textSecondary} stopOpacity={0.05} />
+          <Stop offset={0.5} stopColor={colors.textSecondary} />
+          <Stop offset={1} stopColor={colors.textSecondary} stopOpacity={0.05} />
+        </LinearGradient>
+        <ClipPath id={clipId}>
+          <Rect width={width} height={HEIGHT} rx={radius.md} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>
+        <Rect
+          width={width}
+          height={HEIGHT}
+          rx={radius.md}
+          fill={colors.surface}
+          stroke={colors.border}
+          strokeWidth={2}
+        />
+        <Path
+          d={visibleIndexes.map((index) => createTickPath(index, getFrameX(index))).join('')}
+          stroke={`url(#${gradientId})`}
+          strokeWidth={1.5}
           strokeLinecap="round"
         />
-      </Svg>
+        <MarkOverlay
+          marks={marks}
+          color={colors[metric]}
+          rangeHeight={HEIGHT}
+          rangeOpacity={0.12}
+          getFrameX={getFrameX}
+        />
+      </G>
+      <Line
+        x1={centerX}
+        x2={centerX}
+        y1={5}
+        y2={HEIGHT - 5}
+        stroke={colors[metric]}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
     </FrameSlider>
   );
 }

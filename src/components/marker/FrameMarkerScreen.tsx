@@ -96,7 +96,7 @@ export function FrameMarkerScreen({
       <Stack.Screen options={SCREEN_OPTIONS} />
       <VideoStage player={player} videoAspectRatio={timeline.aspectRatio} />
       <View>
-        <MarkingRule {...markerProps} />
+        {captureFps !== null && <MarkingRule {...markerProps} />}
         <View style={styles.scrubBar}>
           <ScrubBar {...markerProps} />
         </View>
@@ -151,7 +151,7 @@ export function FrameMarkerScreen({
         />
       )}
       <UnsavedChangesGuard
-        hasUnsavedChanges={hasUnsubmittedWork}
+        hasUnsavedChanges={hasUnsubmittedWork || Boolean(errorMessage)}
         title="Leave this video?"
         message={
           video.isRecordedInApp ? 'This recording will be lost.' : 'Your marks will be lost.'
@@ -164,5 +164,5 @@ export function FrameMarkerScreen({
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingBottom: spacing.lg },
   // The bar's touch area extends over the rule above it.
-  scrubBar: { marginTop: -spacing.sm },
+  scrubBar: { marginTop: -spacing.xs },
 });

@@ -53,7 +53,7 @@ export function FrameRateDialog({
   return (
     <Dialog
       title="Frame rate"
-      message={`This video plays at ${formatFrameRate(playbackFps)}. If it is slow motion, choose the rate it was filmed at. Your camera app shows it in its settings.`}
+      message={`This video plays at ${formatFrameRate(playbackFps)}. If it is slow motion, choose the rate it was filmed at.`}
       onDismiss={onDismiss}
     >
       <ChipGroup label="Common frame rates">
@@ -71,6 +71,7 @@ export function FrameRateDialog({
         name="fps"
         label="Filmed at"
         unit="fps"
+        hint="It’s in your camera app’s slow-motion settings."
         inputMode="decimal"
         selectTextOnFocus
         onSubmitEditing={() => submitRate()}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
 
 import { usePlayerValue } from '@/hooks/marker/useFramePlayer';
 import { MIN_TOUCH_SIZE } from '@/theme';
@@ -14,15 +15,18 @@ interface Props {
   gesture: PanGesture;
   /** How many frames a screen reader's swipe moves. */
   stepSize: number;
+  /** 0 until the first layout. */
+  width: number;
   onWidthChange(width: number): void;
 }
 
-/** The touch area of a scrubber, which a screen reader adjusts without the gesture. */
+/** The touch area and SVG canvas of a scrubber, which a screen reader adjusts without the gesture. */
 export function FrameSlider({
   label,
   player,
   gesture,
   stepSize,
+  width,
   onWidthChange,
   children,
 }: PropsWithChildren<Props>): ReactNode {
@@ -47,7 +51,13 @@ export function FrameSlider({
         onLayout={(event) => onWidthChange(event.nativeEvent.layout.width)}
         style={styles.slider}
       >
-        <View style={styles.drawing}>{children}</View>
+        {width > 0 && (
+          <View style={styles.drawing}>
+            <Svg width={width} height={MIN_TOUCH_SIZE}>
+              {children}
+            </Svg>
+          </View>
+        )}
       </View>
     </GestureDetector>
   );

@@ -37,10 +37,7 @@ export function MarkButton({ metric, player, marks, markKey, disabled, onMark }:
         onPress={handleMark}
         style={[styles.segment, styles.mark]}
       >
-        <AppText
-          variant={frameIndex === null ? 'bodyStrong' : 'secondaryStrong'}
-          align="center"
-        >{`Mark ${name}`}</AppText>
+        <AppText variant="bodyStrong" align="center">{`Mark ${name}`}</AppText>
       </Touchable>
       {frameIndex !== null && (
         <Touchable
@@ -72,10 +69,11 @@ const createStyles = (colors: ThemeColors) =>
       borderColor: colors.border,
       backgroundColor: colors.surfaceRaised,
     },
-    segment: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
+    segment: { alignItems: 'center', justifyContent: 'center' },
     mark: { flex: 1 },
     frameNumber: {
-      minWidth: BUTTON_HEIGHT,
+      minWidth: '30%',
+      paddingHorizontal: spacing.xs,
       borderLeftWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,

@@ -7,6 +7,8 @@ import { calculateDurationS } from '@/logic/calculation';
 import type { MeasurementInput } from '@/logic/measurement';
 import { isSprint } from '@/logic/metrics';
 import { formatFlightTime, formatValueWithUnit } from '@/logic/valueFormat';
+import type { ColorToken } from '@/theme';
+import { canBeSlowMotion } from '@/video/frameRate';
 import { evaluateMarks } from '@/video/marks';
 import type { VideoTimeline } from '@/video/timeline';
 
@@ -26,7 +28,31 @@ function formatDuration(input: MeasurementInput): string {
     : formatFlightTime(durationS);
 }
 
-/** The time between the marks, or what is wrong with them. Until the second mark, time runs to the current frame. */
+interface SummaryLineProps {
+  headline?: string;
+  headlineColor?: ColorToken;
+  detail: string;
+}
+
+function SummaryLine({ headline, headlineColor, detail }: SummaryLineProps): ReactNode {
+  const isAlert = headlineColor === 'error';
+  return (
+    <AppText
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? 'polite' : 'off'}
+      variant="secondary"
+      color="textSecondary"
+      align="center"
+    >
+      <AppText variant="secondaryStrong" color={headlineColor}>
+        {headline}
+      </AppText>{' '}
+      {detail}
+    </AppText>
+  );
+}
+
+/** The time between the marks, or their error. The current frame substitutes for an unset end mark. */
 export function MarksSummary({
   metric,
   player,
@@ -40,43 +66,36 @@ export function MarksSummary({
   const frameEnd = usePlayerValue(player, (state) => marks.frameEnd ?? state.frameIndex);
   const evaluation = evaluateMarks(metric, timeline, captureFps, { ...marks, frameEnd });
 
-  if (evaluation.status === 'invalid' && hasEndMark) {
-    return (
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="secondary"
-        color="textSecondary"
-        align="center"
-      >
-        <AppText variant="secondaryStrong" color="error">
-          {REJECTION_MESSAGES.invalid_marks}
-        </AppText>
-        {` ${describeMarksError(metric, evaluation.error)}`}
-      </AppText>
-    );
-  }
   if (evaluation.status === 'valid') {
+    const detail = hasEndMark ? text.durationSuffix : `since ${text.frameStart.name}`;
+    return <SummaryLine headline={formatDuration(evaluation.input)} detail={detail} />;
+  }
+  if (evaluation.status === 'invalid' && hasEndMark) {
+    const isSlowMotionLikely =
+      evaluation.error === 'too_long' &&
+      captureFps === timeline.playbackFps &&
+      canBeSlowMotion(timeline);
+    const reason = describeMarksError(metric, evaluation.error);
+    const detail = isSlowMotionLikely
+      ? `${reason} For slow motion, set the frame rate at the top.`
+      : reason;
     return (
-      <AppText variant="secondary" color="textSecondary" align="center">
-        <AppText variant="secondaryStrong">{formatDuration(evaluation.input)}</AppText>
-        {` ${hasEndMark ? text.durationSuffix : `since ${text.frameStart.name}`}`}
-      </AppText>
+      <SummaryLine
+        headline={REJECTION_MESSAGES.invalid_marks}
+        headlineColor="error"
+        detail={detail}
+      />
     );
   }
-  if (savedCount > 0 && marks.frameStart === null) {
-    return (
-      <AppText aria-live="polite" variant="secondary" color="textSecondary" align="center">
-        <AppText variant="secondaryStrong" color="success">{`${savedCount} saved.`}</AppText>
-        {` Find the next ${text.frameStart.name}`}
-      </AppText>
-    );
-  }
+  if (marks.frameStart !== null)
+    return <SummaryLine detail={`Now find the ${text.frameEnd.name} and mark it`} />;
+  if (savedCount === 0)
+    return <SummaryLine detail={`Find the ${text.frameStart.name} and mark it`} />;
   return (
-    <AppText variant="secondary" color="textSecondary" align="center">
-      {marks.frameStart === null
-        ? `Find the ${text.frameStart.name} and mark it`
-        : `Now find the ${text.frameEnd.name} and mark it`}
-    </AppText>
+    <SummaryLine
+      headline={`${savedCount} saved.`}
+      headlineColor="success"
+      detail={`Find the next ${text.frameStart.name}`}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import { Circle, Rect } from 'react-native-svg';
 
 import { usePlayerValue } from '@/hooks/marker/useFramePlayer';
 import { useColors } from '@/store/ThemeContext';
@@ -20,11 +20,7 @@ export function ScrubBar({ metric, player, marks }: MarkerProps): ReactNode {
   const frameIndex = usePlayerValue(player, (state) => state.frameIndex);
   const [width, setWidth] = useState(0);
   const frameScale = useMemo(
-    () =>
-      scaleLinear(
-        [0, player.lastFrameIndex],
-        [THUMB_RADIUS, Math.max(width - THUMB_RADIUS, THUMB_RADIUS)],
-      ),
+    () => scaleLinear([0, player.lastFrameIndex], [THUMB_RADIUS, width - THUMB_RADIUS]),
     [player, width],
   );
   const gesture = useMemo(
@@ -48,30 +44,29 @@ export function ScrubBar({ metric, player, marks }: MarkerProps): ReactNode {
       player={player}
       gesture={gesture}
       stepSize={Math.ceil(player.lastFrameIndex / 50)}
+      width={width}
       onWidthChange={setWidth}
     >
-      <Svg width={width} height={MIN_TOUCH_SIZE}>
-        <Rect
-          y={(MIN_TOUCH_SIZE - TRACK_HEIGHT) / 2}
-          width={width}
-          height={TRACK_HEIGHT}
-          rx={TRACK_HEIGHT / 2}
-          fill={colors.textSecondary}
-          fillOpacity={0.28}
-        />
-        <MarkOverlay
-          marks={marks}
-          color={colors[metric]}
-          rangeHeight={TRACK_HEIGHT}
-          getFrameX={frameScale}
-        />
-        <Circle
-          cx={frameScale(frameIndex)}
-          cy={MIN_TOUCH_SIZE / 2}
-          r={THUMB_RADIUS}
-          fill={colors.textPrimary}
-        />
-      </Svg>
+      <Rect
+        y={(MIN_TOUCH_SIZE - TRACK_HEIGHT) / 2}
+        width={width}
+        height={TRACK_HEIGHT}
+        rx={TRACK_HEIGHT / 2}
+        fill={colors.textSecondary}
+        fillOpacity={0.28}
+      />
+      <MarkOverlay
+        marks={marks}
+        color={colors[metric]}
+        rangeHeight={TRACK_HEIGHT}
+        getFrameX={frameScale}
+      />
+      <Circle
+        cx={frameScale(frameIndex)}
+        cy={MIN_TOUCH_SIZE / 2}
+        r={THUMB_RADIUS}
+        fill={colors.textPrimary}
+      />
     </FrameSlider>
   );
 }

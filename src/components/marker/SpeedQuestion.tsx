@@ -10,7 +10,7 @@ interface Props {
   onSlowMotion(): void;
 }
 
-/** Stands in for the marks until the capture rate is known, so the video can be played to answer it. */
+/** Replaces the mark buttons until the capture rate is known, so the video can be played to answer it. */
 export function SpeedQuestion({ onNormalSpeed, onSlowMotion }: Props): ReactNode {
   const styles = useStyles(createStyles);
   return (
@@ -20,7 +20,7 @@ export function SpeedQuestion({ onNormalSpeed, onSlowMotion }: Props): ReactNode
           Is this video in slow motion?
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          The file doesn’t say, and your result depends on it. Play it if you’re not sure.
+          The file doesn’t say. Play it to check.
         </AppText>
       </View>
       <Row>

@@ -5,7 +5,7 @@ import { Button, ConfirmDialog } from '@/components/ui';
 interface Props {
   disabled: boolean;
   isLoading: boolean;
-  /** True when only the user's word says that the video is slow motion. */
+  /** True for slow motion that the user entered and the file does not confirm. */
   needsSlowMotionConfirmation: boolean;
   onSubmit(): void;
 }

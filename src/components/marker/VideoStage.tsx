@@ -20,8 +20,6 @@ const PAN_ACTIONS = [
   { name: 'panLeft', label: 'Look left', offset: { x: PAN_STEP, y: 0 } },
   { name: 'panRight', label: 'Look right', offset: { x: -PAN_STEP, y: 0 } },
 ];
-/** How far down the picture the feet usually are. */
-const FEET_HEIGHT_RATIO = 0.88;
 
 interface Props {
   player: FramePlayer;
@@ -75,23 +73,30 @@ export function VideoStage({ player, videoAspectRatio }: Props): ReactNode {
         {isLoading && (
           <ActivityIndicator aria-label="Loading video" color={darkColors.textSecondary} />
         )}
-        <FrameCounter player={player} />
-        <Touchable
-          label={zoom.isZoomed ? 'Reset zoom' : 'Zoom in on the feet'}
-          accessibilityActions={
-            zoom.isZoomed ? PAN_ACTIONS.map(({ name, label }) => ({ name, label })) : []
-          }
-          onAccessibilityAction={handlePanAction}
-          onPress={() => zoom.toggleZoom({ x: width / 2, y: height * FEET_HEIGHT_RATIO })}
-          style={styles.zoomButton}
-        >
-          <Row gap="xs" style={styles.pill}>
-            <Icon icon={zoom.isZoomed ? ZoomOut : ZoomIn} size="sm" />
-            <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
-              {zoom.isZoomed ? 'Reset zoom' : 'Pinch to zoom'}
-            </AppText>
-          </Row>
-        </Touchable>
+        <Row align="flex-start" justify="space-between" style={styles.overlay}>
+          <FrameCounter player={player} />
+          <Touchable
+            label={zoom.isZoomed ? 'Reset zoom' : 'Zoom in'}
+            accessibilityActions={
+              zoom.isZoomed ? PAN_ACTIONS.map(({ name, label }) => ({ name, label })) : []
+            }
+            onAccessibilityAction={handlePanAction}
+            onPress={() => zoom.toggleZoom({ x: width / 2, y: height })}
+            style={styles.zoomButton}
+          >
+            <Row gap="xs" style={styles.pill}>
+              <Icon icon={zoom.isZoomed ? ZoomOut : ZoomIn} size="sm" />
+              <AppText
+                variant="captionStrong"
+                maxFontSizeMultiplier={1.1}
+                numberOfLines={1}
+                style={styles.zoomHint}
+              >
+                {zoom.isZoomed ? 'Reset zoom' : 'Pinch to zoom'}
+              </AppText>
+            </Row>
+          </Touchable>
+        </Row>
       </View>
     </ThemeContext>
   );
@@ -112,13 +117,16 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: darkColors.scrim,
   },
-  counter: { position: 'absolute', top: spacing.sm, left: spacing.sm, pointerEvents: 'none' },
-  counterText: { fontVariant: ['tabular-nums'] },
-  zoomButton: {
+  overlay: {
     position: 'absolute',
     top: 0,
-    right: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    padding: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    gap: 0,
+    pointerEvents: 'box-none',
   },
+  counter: { marginTop: spacing.sm, pointerEvents: 'none' },
+  counterText: { fontVariant: ['tabular-nums'] },
+  zoomButton: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: spacing.sm },
+  zoomHint: { flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
+import { useNavigation, type NativeStackNavigationProp } from 'expo-router';
+import type { ParamListBase } from 'expo-router/react-navigation';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { FramePlayer, type FramePlayerState } from '@/video/FramePlayer';
 import type { SourceVideo } from '@/video/timeline';
@@ -12,12 +14,25 @@ function configureVideoPlayer(videoPlayer: VideoPlayer): void {
 }
 
 export function useFramePlayer({ uri, timeline }: SourceVideo): FramePlayer {
+  const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
   const videoPlayer = useVideoPlayer(uri, configureVideoPlayer);
   const player = useMemo(
     () => new FramePlayer(videoPlayer, timeline, Platform.OS),
     [videoPlayer, timeline],
   );
+
   useEffect(() => player.connect(), [player]);
+  useEffect(
+    () => navigation.addListener('transitionEnd', () => player.redrawFrame()),
+    [navigation, player],
+  );
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') player.redrawFrame();
+    });
+    return () => subscription.remove();
+  }, [player]);
+
   return player;
 }
 

@@ -9,9 +9,16 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { NO_ZOOM, scaleZoom, translateZoom, type Point, type Viewport } from '@/logic/marker/zoom';
+import {
+  calculateTransform,
+  DEFAULT_ZOOM,
+  scaleZoom,
+  translateZoom,
+  type Point,
+  type Viewport,
+} from '@/logic/marker/zoom';
 
-const TOGGLE_SCALE = 2.5;
+const TOGGLE_SCALE = 2;
 const TOGGLE_DURATION_MS = 180;
 
 interface VideoZoom {
@@ -25,7 +32,7 @@ interface VideoZoom {
 
 /** Pinch to zoom, drag to pan and double-tap to toggle, on the UI thread. */
 export function useVideoZoom(viewport: Viewport): VideoZoom {
-  const zoom = useSharedValue({ ...NO_ZOOM });
+  const zoom = useSharedValue({ ...DEFAULT_ZOOM });
   const [isZoomed, setIsZoomed] = useState(false);
 
   useAnimatedReaction(
@@ -38,7 +45,9 @@ export function useVideoZoom(viewport: Viewport): VideoZoom {
   const toggleZoom = (focalPoint: Point): void => {
     'worklet';
     const target =
-      zoom.get().scale > 1 ? NO_ZOOM : scaleZoom(NO_ZOOM, TOGGLE_SCALE, focalPoint, viewport);
+      zoom.get().scale > 1
+        ? DEFAULT_ZOOM
+        : scaleZoom(DEFAULT_ZOOM, TOGGLE_SCALE, focalPoint, viewport);
     zoom.set(withTiming({ ...target }, { duration: TOGGLE_DURATION_MS }));
   };
 
@@ -61,7 +70,7 @@ export function useVideoZoom(viewport: Viewport): VideoZoom {
   );
 
   const style = useAnimatedStyle<ViewStyle>(() => {
-    const { scale, x, y } = zoom.get();
+    const { scale, x, y } = calculateTransform(zoom.get(), viewport);
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 

@@ -60,6 +60,14 @@ describe('seeking', () => {
     expect(flushSeeks()).toEqual([]);
   });
 
+  it('redraws on Android with a seek to another frame and back', () => {
+    const { player, flushSeeks } = connectPlayer({}, 'android');
+
+    player.redrawFrame();
+
+    expect(flushSeeks()).toEqual([1, 0]);
+  });
+
   it('sends no pending seek to a released player', () => {
     const { player, disconnect, flushSeeks } = connectPlayer();
     player.seekTo(1);

@@ -77,7 +77,7 @@ export function parseBox<Parsed extends ParsedBox>(
   const buffer = new MP4BoxBuffer(payload.length);
   new Uint8Array(buffer).set(payload);
   const stream = new MultiBufferStream(buffer);
-  stream.dynamicSize = false;
+  stream.dynamicSize = 0;
 
   const parsedBox = new BoxClass(payload.length);
   parsedBox.start = 0;

@@ -41,11 +41,20 @@ describe('a video with an unknown capture rate', () => {
     expect(getSubmittedFps(onSubmit)).toBe(29.97);
   });
 
-  it('is asked about only once', async () => {
-    const { updateProps } = await renderMarker({ timeline: { fps: 30 } });
+  it('points to the frame rate when a jump at normal speed is too long', async () => {
+    await renderMarker({ timeline: { fps: 30 } });
     await pressButton('Normal speed');
 
-    updateProps({ attemptIndex: 1 });
+    await markFrames(1000, 1120);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/For slow motion, set the frame rate/);
+  });
+
+  it('is asked about only once', async () => {
+    const { startNextAttempt } = await renderMarker({ timeline: { fps: 30 } });
+    await pressButton('Normal speed');
+
+    startNextAttempt();
 
     expect(screen.queryByText(SPEED_QUESTION)).toBeNull();
   });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { markFrames, scrubToFrame } from '../../../../test/support/markFrames';
 import { pressButton } from '../../../../test/support/renderApp';
@@ -42,6 +43,18 @@ describe('moving through the video', () => {
     act(() => jest.advanceTimersByTime(900));
 
     expect(screen.getByText('Frame 11 / 1919')).toBeOnTheScreen();
+  });
+
+  it('follows a drag on the scrub bar', async () => {
+    await renderMarker();
+    const scrubBar = screen.getByRole('adjustable', { name: 'Position in video' });
+    await act(async () =>
+      fireEvent(scrubBar, 'layout', { nativeEvent: { layout: { width: 300 } } }),
+    );
+
+    act(() => fireGestureHandler(getByGestureTestId('scrub-bar'), [{ x: 20 }, { x: 150 }]));
+
+    expect(screen.getByText('Frame 960 / 1919')).toBeOnTheScreen();
   });
 
   it('lets a screen reader adjust the fine scrubber', async () => {
@@ -126,10 +139,10 @@ describe('marking', () => {
   });
 
   it('clears the marks and keeps the position for the next attempt', async () => {
-    const { updateProps } = await renderMarker();
+    const { startNextAttempt } = await renderMarker();
     await markFrames(1000, 1120);
 
-    updateProps({ attemptIndex: 1 });
+    startNextAttempt();
 
     expect(screen.queryByRole('button', { name: /^Go to/ })).toBeNull();
     expect(screen.getByText('Frame 1120 / 1919')).toBeOnTheScreen();
