@@ -50,7 +50,7 @@ export async function dragHorizontally(page, locator, distance) {
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 16 });
   await page.mouse.up();
 }
 
