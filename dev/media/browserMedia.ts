@@ -1,6 +1,8 @@
 import { CARD_SIZE_PX, type Gallery, type ImageService } from '@/services/media/mediaServices';
 import type { ByteSource } from '@/video/byteSource';
 import { VideoError } from '@/video/videoError';
+
+import { arePermissionsDenied } from './standInSettings';
 import { captureRef } from 'react-native-view-shot';
 
 export async function openBrowserVideo(uri: string): Promise<ByteSource> {
@@ -38,6 +40,7 @@ function loadVideoElement(uri: string): Promise<HTMLVideoElement> {
 
 export const browserGallery: Gallery = {
   async pickVideo() {
+    if (arePermissionsDenied()) return { status: 'denied' };
     const file = await chooseFile();
     if (!file) return { status: 'cancelled' };
 

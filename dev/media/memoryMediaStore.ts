@@ -46,7 +46,7 @@ export function createMemoryMediaStore(openVideo: MediaStore['openVideo']): Memo
     thumbnail: (userId, id) => findUri('still', userId, id),
     deleteTemporaryFiles: () => deleteFiles((file) => file.kind === 'video'),
     deleteImages: (userId, measurementIds) =>
-      deleteFiles((file) => file.userId === userId && measurementIds.has(file.id)),
+      deleteFiles((file) => file.userId === userId && measurementIds.includes(file.id)),
     deleteUserFiles: (userId) => deleteFiles((file) => file.userId === userId),
   };
   return store;

@@ -1,5 +1,7 @@
 import { createIncomingFile } from '@/services/media/mediaPaths';
 import type { CameraPreviewProps, VideoCamera } from '@/services/media/mediaServices';
+
+import { arePermissionsDenied, getCameraFps } from './standInSettings';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,14 +11,18 @@ import { Platform, StyleSheet } from 'react-native';
 
 const JUMP_CLIP = Asset.fromModule(require('../clips/jump.mp4'));
 const SPRINT_CLIP = Asset.fromModule(require('../clips/sprint.mp4'));
-const CLIP_FPS = 240;
 
 async function createTemporaryCopy(clip: Asset): Promise<string> {
   if (Platform.OS === 'web') return clip.uri;
   return (await File.downloadFileAsync(clip.uri, createIncomingFile('.mp4'))).uri;
 }
 
-function SamplePreview({ ref, onReadyChange, onFrameRateSelect }: CameraPreviewProps): ReactNode {
+function SamplePreview({
+  ref,
+  isActive,
+  onReadyChange,
+  onFrameRateSelect,
+}: CameraPreviewProps): ReactNode {
   const clip = useLocalSearchParams().metric === 'sprint10' ? SPRINT_CLIP : JUMP_CLIP;
   const player = useVideoPlayer(clip.uri, (newPlayer) => {
     newPlayer.muted = true;
@@ -25,7 +31,7 @@ function SamplePreview({ ref, onReadyChange, onFrameRateSelect }: CameraPreviewP
   const finishRecordingRef = useRef<() => void>(undefined);
 
   const reportReady = useEffectEvent(() => {
-    onFrameRateSelect(CLIP_FPS);
+    onFrameRateSelect(getCameraFps());
     onReadyChange(true);
   });
   useEffect(() => reportReady(), []);
@@ -45,6 +51,7 @@ function SamplePreview({ ref, onReadyChange, onFrameRateSelect }: CameraPreviewP
     stopRecording: async () => finishRecordingRef.current?.(),
   }));
 
+  if (!isActive) return null;
   return (
     <VideoView player={player} nativeControls={false} contentFit="cover" style={styles.preview} />
   );
@@ -52,7 +59,7 @@ function SamplePreview({ ref, onReadyChange, onFrameRateSelect }: CameraPreviewP
 
 /** Stands in for the camera in Expo Go and the browser: every recording is the metric's sample clip. */
 export const sampleCamera: VideoCamera = {
-  requestPermission: async () => true,
+  requestPermission: async () => !arePermissionsDenied(),
   Preview: SamplePreview,
 };
 

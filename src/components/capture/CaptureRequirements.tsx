@@ -12,7 +12,7 @@ export function DailyLimitActions({ metric }: { metric: Metric }): ReactNode {
   return (
     <>
       <Notice
-        message={`You have today’s free ${metricName}. Pick another metric, or come back tomorrow.`}
+        message={`Today’s free ${metricName} is saved. Pick another metric, or come back tomorrow.`}
       />
       <Button label="Measure again with Pro" onPress={() => openPaywall('measurements')} />
     </>

@@ -9,7 +9,7 @@ import { darkColors } from '@/theme';
 
 import { CARD_SIZE } from './cardLayout';
 
-const VERTICAL_TRAIL = 'M68 140V168M76 166V186M108 150V180M116 126V156';
+const VERTICAL_TRAIL = 'M52 122V150M60 146V180M110 150V184M118 126V156';
 
 const ARTWORKS: Record<Metric, { pose: Pose; trailPath: string }> = {
   standing: { pose: FRAMING_POSES.verticalJump, trailPath: VERTICAL_TRAIL },
@@ -57,7 +57,14 @@ export function CardArtwork({ metric }: { metric: Metric }): ReactNode {
   const { pose, trailPath } = ARTWORKS[metric];
   return (
     <CardBackdrop metric={metric}>
-      <Path d={trailPath} fill="none" stroke={color} strokeWidth={1.5} strokeLinecap="round" />
+      <Path
+        testID="card-artwork"
+        d={trailPath}
+        fill="none"
+        stroke={color}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
       <AthleteFigure
         pose={pose}
         x={90}

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     fontFamily: fontFamily.numberBold,
     fontSize: toPoints(264),
     lineHeight: toPoints(300),
-    letterSpacing: toPoints(-10),
+    letterSpacing: toPoints(-6),
     color: darkColors.textPrimary,
   },
   unit: { fontFamily: fontFamily.number, fontSize: toPoints(84), color: darkColors.textSecondary },

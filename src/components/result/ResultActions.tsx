@@ -11,6 +11,7 @@ import { useSaveAttempt, type SaveDestination } from '@/hooks/measure/useSaveAtt
 import { openPaywall } from '@/hooks/navigation';
 import { useIsPro } from '@/hooks/useEntitlement';
 import { REVIEW_THRESHOLD_PERCENT } from '@/logic/measure/resultSummary';
+import { spacing } from '@/theme';
 
 interface Props {
   attempt: Attempt;
@@ -103,5 +104,5 @@ export function ResultActions({ attempt, isPending, isRejected, needsReview }: P
 }
 
 const styles = StyleSheet.create({
-  rowButton: { flexGrow: 1, minWidth: '40%' },
+  rowButton: { flexGrow: 1, flexBasis: 0, paddingHorizontal: spacing.sm },
 });

@@ -25,6 +25,6 @@ export function useMediaCleanup(): void {
     previousQueuedIdsRef.current = queuedIds;
 
     const deletedIds = (measurements ?? []).filter(({ deleted }) => deleted).map(({ id }) => id);
-    mediaStore.deleteImages(userId, new Set([...discardedIds, ...deletedIds])).catch(logMediaError);
+    mediaStore.deleteImages(userId, [...discardedIds, ...deletedIds]).catch(logMediaError);
   }, [measurements, mediaStore, outboxItems, userId]);
 }

@@ -1,4 +1,4 @@
-import { File, FileMode, type Directory } from 'expo-file-system';
+import { Directory, File, FileMode } from 'expo-file-system';
 import { v4 as createUuid } from 'uuid';
 
 import { getImageDirectory, getTemporaryDirectories, getVideoDirectory } from './mediaPaths';
@@ -71,10 +71,8 @@ export const fileMediaStore: MediaStore = {
   },
 
   async deleteImages(userId, measurementIds) {
-    const directory = getImageDirectory(userId);
-    if (!directory.exists) return;
-    for (const entry of directory.list()) {
-      if (measurementIds.has(entry.name)) entry.delete();
+    for (const measurementId of measurementIds) {
+      deleteDirectory(new Directory(getImageDirectory(userId), measurementId));
     }
   },
 

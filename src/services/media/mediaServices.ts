@@ -49,7 +49,7 @@ export interface MediaStore {
   /** Deletes every video, and the temporary files that no `save` method took. */
   deleteTemporaryFiles(): Promise<void>;
   /** Deletes the still and card of each measurement in `measurementIds` that has any. */
-  deleteImages(userId: string, measurementIds: ReadonlySet<string>): Promise<void>;
+  deleteImages(userId: string, measurementIds: string[]): Promise<void>;
   deleteUserFiles(userId: string): Promise<void>;
 }
 

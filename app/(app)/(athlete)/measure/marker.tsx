@@ -6,6 +6,6 @@ import { useMeasureFlow } from '@/hooks/measure/useMeasureFlow';
 
 export default function MarkerRoute(): ReactNode {
   const { video } = useMeasureFlow();
-  if (!video) return <Redirect href="/measure/capture" />;
+  if (!video) return <Redirect href="/" />;
   return <MarkerStep key={video.id} video={video} />;
 }

@@ -6,6 +6,6 @@ import { useMeasureFlow } from '@/hooks/measure/useMeasureFlow';
 
 export default function ResultRoute(): ReactNode {
   const { attempt } = useMeasureFlow();
-  if (!attempt) return <Redirect href="/measure/capture" />;
+  if (!attempt) return <Redirect href="/" />;
   return <ResultScreen key={attempt.saveRequest.id} attempt={attempt} />;
 }

@@ -77,7 +77,7 @@ it('deletes the images of the named measurements only', async () => {
   await store.saveStill(userId, 'deleted', createTemporaryUri());
   await store.saveStill(userId, 'kept', createTemporaryUri());
 
-  await store.deleteImages(userId, new Set(['deleted', 'unknown']));
+  await store.deleteImages(userId, ['deleted', 'unknown']);
 
   expect(new File(cardUri).exists).toBe(false);
   expect(store.thumbnail(userId, 'deleted')).toBeNull();
