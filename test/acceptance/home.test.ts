@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickClip, submitMarks } from '../support/measureFlow';
+import { launchOfflineApp } from '../support/offlineApp';
 import { launchApp, pressButton } from '../support/renderApp';
+import { createMeasurementSave } from '../sync/operations';
 
 const OLD_RECORD_SEED = {
   measurements: [
@@ -22,12 +23,7 @@ it('shows the latest value, the record and today’s status of each metric', asy
 });
 
 it('shows a measurement as pending until the network returns', async () => {
-  const app = await launchApp();
-  await pickClip(app);
-  await screen.findByRole('button', { name: 'Submit' });
-  await app.setOnline(false);
-  await submitMarks(1000, 1120);
-  await pressButton('Save');
+  const app = await launchOfflineApp({}, () => [createMeasurementSave()]);
   await screen.findByLabelText('Standing jump, no result, Result pending');
 
   await app.setOnline(true);

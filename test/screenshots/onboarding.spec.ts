@@ -99,3 +99,11 @@ test('edit profile', async ({ page, openApp, captureScreen }) => {
   await page.getByText('Choose your position.').waitFor();
   await captureScreen('setup/edit-profile-invalid');
 });
+
+test('standing reach dialog', async ({ page, openApp, captureScreen }) => {
+  await openApp({ profile: { standingReachCm: null } }, '/measure/capture?metric=reach');
+  await fillField(page, 'Standing reach', '2,42');
+  await clickButton(page, 'Save reach');
+  await page.getByText(/Enter your reach in centimeters/).waitFor();
+  await captureScreen('setup/reach-dialog');
+});

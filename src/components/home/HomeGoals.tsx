@@ -4,12 +4,10 @@ import type { ReactNode } from 'react';
 
 import { GoalCard, GoalCardSkeleton } from '@/components/goals/GoalCard';
 import { Card, ListRow, SectionLabel } from '@/components/ui';
-import { useIsGoalDataLoading } from '@/hooks/goals/useIsGoalDataLoading';
 import { useGoals } from '@/hooks/useGoals';
 
 export function HomeGoals(): ReactNode {
-  const { goals, activeGoals } = useGoals();
-  const isLoading = useIsGoalDataLoading();
+  const { isLoading, goals, activeGoals } = useGoals();
   if (isLoading) return <GoalCardSkeleton />;
 
   const hasGoals = goals.length > 0;

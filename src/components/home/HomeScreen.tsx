@@ -12,20 +12,19 @@ import { findAvailableMetric } from '@/logic/home/metricSummary';
 import { METRICS } from '@/logic/metrics';
 import { useMeasurements } from '@/store/MeasurementsContext';
 
+import { FirstDownloadPlaceholder } from './FirstDownloadPlaceholder';
 import { FirstMeasurementCard } from './FirstMeasurementCard';
 import { HomeGoals } from './HomeGoals';
 import { HomeHeader } from './HomeHeader';
 import { openCapture } from './homeNavigation';
-import { MetricGrid } from './MetricGrid';
+import { MetricGrid, MetricGridSkeleton } from './MetricGrid';
 
 export function HomeScreen(): ReactNode {
   const today = useToday();
   const { isLoading, histories, pendingMeasurements } = useMeasurements();
   const availableMetric = findAvailableMetric(useMetricsMeasuredToday(), useIsPro());
   const isNewAthlete =
-    !isLoading &&
-    pendingMeasurements.length === 0 &&
-    METRICS.every((metric) => histories[metric].length === 0);
+    pendingMeasurements.length === 0 && METRICS.every((metric) => histories[metric].length === 0);
 
   function handleMeasurePress(): void {
     if (availableMetric) openCapture(availableMetric);
@@ -45,9 +44,18 @@ export function HomeScreen(): ReactNode {
           Ready to fly?
         </AppText>
       </View>
-      {isNewAthlete && <FirstMeasurementCard />}
-      <MetricGrid />
-      <HomeGoals />
+      {isLoading ? (
+        <FirstDownloadPlaceholder
+          skeleton={<MetricGridSkeleton />}
+          failureTitle="Your results haven’t loaded"
+        />
+      ) : (
+        <>
+          {isNewAthlete && <FirstMeasurementCard />}
+          <MetricGrid />
+          <HomeGoals />
+        </>
+      )}
     </Screen>
   );
 }

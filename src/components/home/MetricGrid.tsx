@@ -3,37 +3,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Skeleton } from '@/components/ui';
 import { useMetricTiles } from '@/hooks/home/useMetricTiles';
-import { useMeasurements } from '@/store/MeasurementsContext';
+import { METRICS } from '@/logic/metrics';
 import { spacing } from '@/theme';
 
 import { MetricTile } from './MetricTile';
 
 export function MetricGrid(): ReactNode {
-  const { isLoading } = useMeasurements();
   const tiles = useMetricTiles();
   return (
-    <View
-      accessible={isLoading}
-      aria-label={isLoading ? 'Loading your results' : undefined}
-      style={styles.grid}
-    >
+    <View style={styles.grid}>
       {tiles.map((tile) => (
         <View key={tile.metric} style={styles.cell}>
-          {isLoading ? <TileSkeleton /> : <MetricTile {...tile} />}
+          <MetricTile {...tile} />
         </View>
       ))}
     </View>
   );
 }
 
-function TileSkeleton(): ReactNode {
+export function MetricGridSkeleton(): ReactNode {
   return (
-    <Card>
-      <Skeleton height={18} width="85%" />
-      <Skeleton height={34} width="60%" />
-      <Skeleton height={14} width="75%" />
-      <Skeleton height={14} width="50%" />
-    </Card>
+    <View accessible aria-label="Loading your results" style={styles.grid}>
+      {METRICS.map((metric) => (
+        <Card key={metric} style={styles.cell}>
+          <Skeleton height={18} width="85%" />
+          <Skeleton height={34} width="60%" />
+          <Skeleton height={14} width="75%" />
+          <Skeleton height={14} width="50%" />
+        </Card>
+      ))}
+    </View>
   );
 }
 

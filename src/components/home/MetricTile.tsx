@@ -107,7 +107,7 @@ function RecordLink({ record }: { record: Measurement }): ReactNode {
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    tile: { flex: 1, gap: 0, padding: 0 },
+    tile: { flexGrow: 1, gap: 0, padding: 0 },
     body: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
     heading: { gap: ICON_GAP, marginBottom: spacing.xs },
     caption: { gap: ICON_GAP },

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Button, Dialog, Notice } from '@/components/ui';
@@ -23,6 +24,7 @@ interface Props {
 /** Asks for the standing reach that profile setup allows the athlete to skip. */
 export function StandingReachDialog({ onSaved, onCancel }: Props): ReactNode {
   const updateProfile = useUpdateProfile();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { standingReachCm: '' },
@@ -43,7 +45,8 @@ export function StandingReachDialog({ onSaved, onCancel }: Props): ReactNode {
       message="Max reach is your standing reach plus your jump."
       onDismiss={handleDismiss}
     >
-      <StandingReachGuide height={140} />
+      {/* With the guide, the field and its button do not fit above the keyboard. */}
+      {!isKeyboardVisible && <StandingReachGuide height={140} />}
       <StandingReachField
         value={field.value}
         errorMessage={fieldState.error?.message}

@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TargetSuggestions } from '@/components/goals/TargetSuggestions';
 import { LabeledField } from '@/components/profile/LabeledField';
-import { AppText, Badge, Button, Card, Notice, Row } from '@/components/ui';
+import { AppText, Badge, Button, Notice, Row } from '@/components/ui';
 import { getRequestErrorMessage } from '@/constants/errorMessages';
 import { useFinishSetup } from '@/hooks/profile/useFinishSetup';
 import { useProfileFormContext } from '@/hooks/profile/useProfileForm';
@@ -57,7 +57,7 @@ function GoalOffer({ estimateCm }: { estimateCm: number }): ReactNode {
         </>
       }
     >
-      <Card accessible style={styles.estimate}>
+      <View accessible style={styles.estimate}>
         <Badge label="Rough starting point" />
         <Row gap="xs" align="baseline">
           <AppText variant="numberHero" color="accent">
@@ -70,7 +70,7 @@ function GoalOffer({ estimateCm }: { estimateCm: number }): ReactNode {
         <AppText variant="sectionLabel" color="textSecondary">
           Standing jump
         </AppText>
-      </Card>
+      </View>
       <LabeledField label="Pick a first goal">
         <TargetSuggestions
           metric="standing"
@@ -84,5 +84,5 @@ function GoalOffer({ estimateCm }: { estimateCm: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  estimate: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 0 },
+  estimate: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });
