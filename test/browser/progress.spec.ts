@@ -29,7 +29,7 @@ async function swipeBy(locator, { xDistance = 0, yDistance = 0 }) {
 }
 
 test('the line of the chart library passes through the markers', async ({ page }) => {
-  const line = page.getByTestId('series-line').locator('path[fill="none"]');
+  const line = page.getByTestId('series-line').locator('path[fill="none"]').last();
   const vertices = await line.evaluate((path) =>
     [...path.getAttribute('d').matchAll(/([\d.]+) ([\d.]+)/g)].map(([, x, y]) =>
       new DOMPoint(Number(x), Number(y)).matrixTransform(path.getScreenCTM()).toJSON(),

@@ -5,8 +5,8 @@ import { AppText, Row } from '@/components/ui';
 import type { ChartLayout } from '@/logic/progress/chartLayout';
 import type { ProgressSeries } from '@/logic/progress/progressSeries';
 import { AGGREGATION_LABELS } from '@/logic/progress/progressText';
-import { useColors, useStyles } from '@/store/ThemeContext';
-import { radius, spacing, type ThemeColors } from '@/theme';
+import { useColors } from '@/store/ThemeContext';
+import { radius, spacing } from '@/theme';
 
 import { ATTEMPT_OPACITY } from './markerPaths';
 import { RecordSymbol } from './RecordSymbol';
@@ -30,7 +30,6 @@ function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): 
 /** Names only the marks that `layout` draws. */
 export const ChartLegend = memo(function ChartLegend({ series, layout }: Props): ReactNode {
   const colors = useColors();
-  const styles = useStyles(createStyles);
 
   if (series.summary.first === series.summary.latest) {
     return (
@@ -46,7 +45,7 @@ export const ChartLegend = memo(function ChartLegend({ series, layout }: Props):
       </LegendItem>
       {layout.attempts.length > 0 && (
         <LegendItem label="Attempt">
-          <View style={styles.attempt} />
+          <View style={[styles.attempt, { backgroundColor: colors.textSecondary }]} />
         </LegendItem>
       )}
       {layout.recordMarkers.length > 0 && (
@@ -56,36 +55,33 @@ export const ChartLegend = memo(function ChartLegend({ series, layout }: Props):
       )}
       {layout.trendLine && (
         <LegendItem label="Trend">
-          <View style={styles.trend} />
+          <View style={[styles.trend, { borderColor: colors.textSecondary }]} />
         </LegendItem>
       )}
     </View>
   );
 });
 
-const createStyles = (colors: ThemeColors) =>
-  StyleSheet.create({
-    legend: { marginTop: spacing.md, paddingHorizontal: spacing.sm },
-    items: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'center',
-      columnGap: spacing.md,
-    },
-    line: { width: 12, height: 3, borderRadius: radius.pill },
-    attempt: {
-      width: 5,
-      height: 5,
-      borderRadius: radius.pill,
-      backgroundColor: colors.textSecondary,
-      opacity: ATTEMPT_OPACITY,
-    },
-    // The two side borders are the dashes.
-    trend: {
-      width: 11,
-      height: 1.5,
-      borderLeftWidth: 4,
-      borderRightWidth: 4,
-      borderColor: colors.textSecondary,
-    },
-  });
+const styles = StyleSheet.create({
+  legend: { marginTop: spacing.md, paddingHorizontal: spacing.sm },
+  items: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+  line: { width: 12, height: 3, borderRadius: radius.pill },
+  attempt: {
+    width: 5,
+    height: 5,
+    borderRadius: radius.pill,
+    opacity: ATTEMPT_OPACITY,
+  },
+  // The two side borders are the dashes.
+  trend: {
+    width: 11,
+    height: 1.5,
+    borderLeftWidth: 4,
+    borderRightWidth: 4,
+  },
+});

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 
 import type { ChartLayout } from '@/logic/progress/chartLayout';
+import type { Position } from '@/logic/progress/geometry';
 
 /** The room that LineChart keeps above `maxValue`. It draws `maxValue` one point higher still. */
 const TOP_PADDING = 10;
@@ -10,10 +11,6 @@ const TOP_PADDING = 10;
 interface Props {
   layout: ChartLayout;
   color: string;
-}
-
-function renderNoLabel(): null {
-  return null;
 }
 
 /**
@@ -26,6 +23,11 @@ export function SeriesLine({ layout: { points, plot, size }, color }: Props): Re
   if (!firstPoint || !lastPoint || firstPoint === lastPoint) return null;
 
   const plotHeight = plot.bottom - plot.top;
+  const toDataItem = ({ x, y }: Position): lineDataItem => ({
+    x,
+    value: plot.bottom - y,
+    labelComponent: () => null,
+  });
   return (
     <View
       aria-hidden
@@ -33,18 +35,17 @@ export function SeriesLine({ layout: { points, plot, size }, color }: Props): Re
       style={[styles.layer, { top: plot.top - TOP_PADDING + 1 }]}
     >
       <LineChart
-        data={points.map(({ x, y }) => ({
-          x,
-          value: plot.bottom - y,
-          labelComponent: renderNoLabel,
-        }))}
+        // LineChart mounts two label views for each item of `data`, and none for `data2`.
+        data={[firstPoint, lastPoint].map(toDataItem)}
+        color1="transparent"
+        data2={points.map(toDataItem)}
         width={size.width}
         height={plotHeight}
         maxValue={plotHeight}
         xScale={1}
         initialSpacing={firstPoint.x}
         // The area closes at `spacing × (data.length − 1)`, whatever the last `x` is.
-        spacing={(lastPoint.x - firstPoint.x) / (points.length - 1)}
+        spacing={lastPoint.x - firstPoint.x}
         yAxisExtraHeight={TOP_PADDING}
         yAxisLabelWidth={0}
         yAxisThickness={0}
@@ -54,10 +55,10 @@ export function SeriesLine({ layout: { points, plot, size }, color }: Props): Re
         disableScroll
         // Its entry animations run on the JavaScript thread even when nothing shows them.
         animationDuration={0}
-        color={color}
+        color2={color}
         thickness={2.5}
         strokeLinecap="round"
-        areaChart
+        areaChart2
         startFillColor={color}
         endFillColor={color}
         startOpacity={0.3}

@@ -1,22 +1,19 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
+import { FirstDownloadPlaceholder } from '@/components/home/FirstDownloadPlaceholder';
 import { Card, EmptyState, Skeleton } from '@/components/ui';
-import { CONNECTION_ERROR_MESSAGE } from '@/constants/errorMessages';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
 import { useChartSize } from '@/hooks/progress/useChartSize';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { formatDayAndMonth } from '@/logic/dateFormat';
 import { getMeasurementValue, type Measurement } from '@/logic/measurement';
 import { PERIOD_LABELS } from '@/logic/progress/periods';
 import type { SeriesQuery } from '@/logic/progress/progressSeries';
 import { formatValueWithUnit } from '@/logic/valueFormat';
-import { useSession, useSessionValue } from '@/store/SessionContext';
 
 const HEADLINE_AND_LEGEND_HEIGHT = 123;
 
@@ -26,34 +23,24 @@ function PlaceholderCard(viewProps: ViewProps): ReactNode {
   return <Card style={{ minHeight: height + HEADLINE_AND_LEGEND_HEIGHT }} {...viewProps} />;
 }
 
-/** Shown until the first download, with a retry while that download fails. */
-export function LoadingChart(): ReactNode {
-  const session = useSession();
-  const retry = useAsyncAction(() => session.sync());
-  const hasDownloadFailed = useSessionValue(
-    ({ cache, isOnline, hasSyncFailed }) =>
-      cache.measurements.value === undefined && (hasSyncFailed || !isOnline),
-  );
+export function ChartSkeleton(): ReactNode {
   const { height } = useChartSize();
-
-  if (hasDownloadFailed) {
-    return (
-      <PlaceholderCard>
-        <EmptyState
-          icon={CloudOff}
-          title="Your results haven’t loaded"
-          message={CONNECTION_ERROR_MESSAGE}
-          action={{ label: 'Try again', isLoading: retry.isRunning, onPress: () => retry.run() }}
-        />
-      </PlaceholderCard>
-    );
-  }
   return (
     <PlaceholderCard accessible aria-busy aria-label="Loading your progress">
       <Skeleton height={16} width={112} />
       <Skeleton height={40} width={144} />
       <Skeleton height={height} />
     </PlaceholderCard>
+  );
+}
+
+/** Shown until the first download, with a retry while that download fails. */
+export function LoadingChart(): ReactNode {
+  return (
+    <FirstDownloadPlaceholder
+      skeleton={<ChartSkeleton />}
+      failureTitle="Your results haven’t loaded"
+    />
   );
 }
 

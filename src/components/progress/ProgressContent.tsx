@@ -15,7 +15,7 @@ import { useSession } from '@/store/SessionContext';
 import { useColors } from '@/store/ThemeContext';
 import { spacing } from '@/theme';
 
-import { EmptyChart, LoadingChart } from './ChartPlaceholders';
+import { ChartSkeleton, EmptyChart, LoadingChart } from './ChartPlaceholders';
 import { MeasurementList } from './MeasurementList';
 import { PeriodSelector } from './PeriodSelector';
 import { PeriodStats } from './PeriodStats';
@@ -40,7 +40,8 @@ export function ProgressContent(): ReactNode {
   }, [metric]);
 
   function renderChart(): ReactNode {
-    if (isLoading) return <LoadingChart />;
+    if (data.isLoading) return <LoadingChart />;
+    if (selection.isLoading) return <ChartSkeleton />;
     if (series) return <ProgressChart series={series} guides={data.guides} />;
     return (
       <EmptyChart

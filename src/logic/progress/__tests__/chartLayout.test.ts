@@ -98,6 +98,10 @@ describe('a far outlier', () => {
     expect(layout.points[2]).toMatchObject({ y: layout.plot.top, overflow: 'up' });
   });
 
+  it('does not pull the trend line away from the other points', () => {
+    expect(Math.abs(layout.trendLine.start.y - layout.points[0].y)).toBeLessThan(10);
+  });
+
   it('is labelled with its value', () => {
     expect(layout.labels).toMatchObject([{ text: '122.6 cm' }]);
   });
