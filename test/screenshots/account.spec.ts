@@ -49,6 +49,21 @@ test('paywall store outcomes', async ({ page, openApp, captureScreen }) => {
   }
 });
 
+test('paywall failed restores', async ({ page, openApp, captureScreen }) => {
+  await openApp({}, '/paywall?limit=goals');
+  await page.getByRole('radio', { name: /^Annual/ }).waitFor();
+  page.once('dialog', (dialog) => dialog.accept('grant'));
+  await page.evaluate(() => globalThis.fakeBilling.buy('annual', 'other-account-token'));
+  await clickButton(page, 'Restore');
+  await page.getByText('belongs to another Leapmark account').waitFor();
+  await captureScreen('paywall/other-account');
+
+  await page.evaluate(() => (globalThis.fakeBilling.isAvailable = false));
+  await clickButton(page, 'Restore');
+  await page.getByText('The store didn’t complete').waitFor();
+  await captureScreen('paywall/store-failed');
+});
+
 test('paywall confirmation', async ({ page, openApp, captureScreen }) => {
   await openApp({}, '/paywall?limit=history');
   await clickButton(page, 'Restore');
@@ -61,7 +76,7 @@ test('paywall confirmation', async ({ page, openApp, captureScreen }) => {
   await captureScreen('paywall/unconfirmed');
 
   await page.unrouteAll();
-  await clickButton(page, 'Confirm purchase');
+  await clickButton(page, 'Check again');
   await page.getByText('Leapmark Pro is active').waitFor();
   await page.goto('/paywall');
   await page.getByText('You already have Pro').waitFor();

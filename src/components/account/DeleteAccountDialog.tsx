@@ -22,7 +22,7 @@ export function DeleteAccountDialog({ onCancel }: { onCancel(): void }): ReactNo
   return (
     <Dialog
       title="Delete your account?"
-      message="Your profile, measurements, goals, cards and workouts are erased from our server and this phone."
+      message="Your profile, results, goals, cards and workouts are erased from our server and this phone."
       onDismiss={handleDismiss}
     >
       <Notice

@@ -26,7 +26,7 @@ export const DATA_TOPICS: Topic[] = [
   },
   {
     icon: CloudUpload,
-    title: 'A measurement is numbers',
+    title: 'Only numbers are sent',
     text: 'Submit sends the metric, the frame rate and your two frame numbers. Save adds a random ID, the time and your time zone.',
   },
   {

@@ -31,8 +31,7 @@ const NOTICES: Record<PurchaseStatus, ComponentProps<typeof Notice> | null> = {
   },
   unconfirmed: {
     severity: 'warning',
-    message:
-      'Your purchase isn’t confirmed yet. Check your connection and try again. You won’t pay twice.',
+    message: 'Your purchase isn’t confirmed yet. Make sure you’re online. You won’t pay twice.',
   },
   no_subscription: { message: 'This store account has no active Leapmark subscription.' },
   owned_by_other_user: {

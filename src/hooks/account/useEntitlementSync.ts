@@ -21,18 +21,22 @@ export function useEntitlementSync(): void {
 
   useEffect(() => {
     if (!isOnline) return;
+    let isActive = true;
     const syncEntitlement = coalesceCalls(async () => {
       try {
         await syncPurchases(await billing.getEntitlement());
       } catch (error) {
         // The user did not ask for this sync. Restore repeats it and shows the cause.
-        console.warn('The entitlement sync failed and is repeated on foreground', error);
+        if (isActive) console.warn('The entitlement sync failed', error);
       }
     });
     void syncEntitlement();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void syncEntitlement();
     });
-    return () => subscription.remove();
+    return () => {
+      isActive = false;
+      subscription.remove();
+    };
   }, [billing, syncPurchases, isOnline, isRenewalDue]);
 }

@@ -8,7 +8,7 @@ export function describePlanStatus(
   isPro: boolean,
   timeZone: string,
 ): string {
-  if (!entitlement?.expiresAt) return 'All four metrics, with no end date';
+  if (!entitlement?.expiresAt) return 'All four metrics, free forever';
   // A refund ends Pro before `expiresAt`.
   if (!entitlement.isPro) return 'Pro has ended. All your data is kept.';
 

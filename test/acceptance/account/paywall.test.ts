@@ -108,6 +108,7 @@ describe('Buy', () => {
 
   it('returns to the limited screen, unlocked', async () => {
     await launchApp({ measurements: [{ metric: 'standing', value: 40 }] });
+    await screen.findByText('Measured today');
     await navigateTo('/measure/capture?metric=standing');
 
     await pressButton('Buy annual plan');
@@ -169,7 +170,7 @@ describe('Buy', () => {
     expect(billing.finishedPurchases).toEqual([]);
 
     interceptor.handleRequest = handleRequest;
-    await pressButton('Confirm purchase');
+    await pressButton('Check again');
 
     await waitFor(() => expect(billing.finishedPurchases).toHaveLength(1));
   });
