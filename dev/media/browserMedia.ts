@@ -1,9 +1,9 @@
 import { CARD_SIZE_PX, type Gallery, type ImageService } from '@/services/media/mediaServices';
 import type { ByteSource } from '@/video/byteSource';
 import { VideoError } from '@/video/videoError';
+import { captureRef } from 'react-native-view-shot';
 
 import { arePermissionsDenied } from './standInSettings';
-import { captureRef } from 'react-native-view-shot';
 
 export async function openBrowserVideo(uri: string): Promise<ByteSource> {
   const blob = await (await fetch(uri)).blob();

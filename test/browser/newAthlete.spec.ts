@@ -79,3 +79,9 @@ test('a shared card is a 1080 × 1920 image', async ({ page, openApp }, testInfo
 
   expect(await readImageSize(page, cardPath)).toEqual({ width: 1080, height: 1920 });
 });
+
+test('a restart on Result leads Home', async ({ page, openApp }) => {
+  await openApp({}, '/measure/result');
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});

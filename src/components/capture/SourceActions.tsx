@@ -11,7 +11,7 @@ const DENIAL_MESSAGES = {
   camera_denied:
     'Leapmark isn’t allowed to use the camera. Pick a video from your gallery instead, or allow it in Settings.',
   gallery_denied:
-    'Leapmark needs your permission to open a video from your gallery. Allow it in Settings. Videos never leave your phone.',
+    'Leapmark needs your permission to open a video from your gallery. Allow it in Settings.',
 };
 
 function ProblemNotice({ problem }: { problem: SourceProblem }): ReactNode {

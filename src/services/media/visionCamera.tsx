@@ -69,6 +69,7 @@ function VisionCameraPreview({
 }
 
 export const visionCamera: VideoCamera = {
-  requestPermission: () => VisionCamera.requestCameraPermission(),
+  requestPermission: async () =>
+    VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission(),
   Preview: VisionCameraPreview,
 };

@@ -1,11 +1,11 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MarkerStep } from '@/components/capture/MarkerStep';
+import { ReturnHome } from '@/components/capture/ReturnHome';
 import { useMeasureFlow } from '@/hooks/measure/useMeasureFlow';
 
 export default function MarkerRoute(): ReactNode {
   const { video } = useMeasureFlow();
-  if (!video) return <Redirect href="/" />;
+  if (!video) return <ReturnHome />;
   return <MarkerStep key={video.id} video={video} />;
 }
