@@ -9,6 +9,8 @@ const ES_MODULE_PACKAGES = [
   'internmap',
   'uuid',
   'p-limit',
+  'p-retry',
+  'is-network-error',
   'p-timeout',
   'yocto-queue',
 ];
@@ -65,6 +67,10 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // In the Firestore emulator, one user's transaction locks every user's collection of the same name.
+  maxWorkers: 1,
+  // Replaces the worker process before the modules of finished test files fill its heap.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,
   projects: [
     createNodeProject('unit', [

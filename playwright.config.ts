@@ -11,7 +11,7 @@ export default defineConfig({
   fullyParallel: true,
   reporter: 'list',
   projects: [
-    { name: 'browser', testDir: 'test/browser' },
+    { name: 'browser', testDir: 'test/browser', workers: 1 },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
   use: {

@@ -9,6 +9,7 @@ import {
   writeBatch,
   type DocumentData,
 } from 'firebase/firestore/lite';
+import pRetry from 'p-retry';
 
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
 
@@ -22,14 +23,20 @@ connectFirestoreEmulator(adminFirestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore
 
 export type DocumentEntry = [path: string, data: DocumentData];
 
+function commitBatch(entries: DocumentEntry[]): Promise<void> {
+  const batch = writeBatch(adminFirestore);
+  for (const [path, data] of entries) batch.set(doc(adminFirestore, path), data, { merge: true });
+  return batch.commit();
+}
+
 /** Merges each entry's fields into its document. */
 export async function writeDocuments(entries: DocumentEntry[]): Promise<void> {
   for (let startIndex = 0; startIndex < entries.length; startIndex += MAX_BATCH_SIZE) {
-    const batch = writeBatch(adminFirestore);
-    for (const [path, data] of entries.slice(startIndex, startIndex + MAX_BATCH_SIZE)) {
-      batch.set(doc(adminFirestore, path), data, { merge: true });
-    }
-    await batch.commit();
+    // In the emulator, one user's transaction locks every user's collection of the same name.
+    await pRetry(() => commitBatch(entries.slice(startIndex, startIndex + MAX_BATCH_SIZE)), {
+      retries: 4,
+      shouldRetry: (error) => 'code' in error && error.code === 'aborted',
+    });
   }
 }
 
