@@ -1,5 +1,6 @@
 import { createFreeAthleteSeed, createProAthleteSeed } from '../../dev/seed/testAthletes';
 import { test } from '../support/browserTest';
+import { pickClip, submitMarks } from '../support/measureFlowInBrowser';
 import { buildDailySeeds } from '../support/progressSeeds';
 import { createMeasurementSave, createOutboxEntries } from '../sync/operations';
 
@@ -99,7 +100,20 @@ test('list with pending, rejected and swiped rows', async ({ page, openApp, capt
   await page.getByText('Not saved', { exact: true }).waitFor();
   await page.setViewportSize({ width: 360, height: 640 });
   await page.getByText('1 older jump is kept').scrollIntoViewIfNeeded();
+  await captureScreen('progress/list');
+
   const row = page.getByRole('button', { name: /^46.7 cm/ });
   await row.dragTo(row, { targetPosition: { x: 10, y: 30 }, steps: 8, force: true });
-  await captureScreen('progress/list');
+  // A swiped row leaves the screen by design, which `captureScreen` would report.
+  await page.screenshot({ path: 'screenshots/progress/swiped-row.png' });
+});
+
+test('measurement detail with a still', async ({ page, openApp, captureScreen }) => {
+  await openApp({}, '/measure/capture?metric=standing');
+  await pickClip(page);
+  await submitMarks(page, 1000, 1120);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: /^30.7 cm, Record/ }).click();
+  await page.getByRole('img', { name: 'Still from your video' }).waitFor();
+  await captureScreen('progress/detail-with-still');
 });

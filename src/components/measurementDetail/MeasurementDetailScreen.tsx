@@ -46,7 +46,6 @@ export function MeasurementDetailScreen({ measurement, currentRecord }: Props): 
       }
     >
       <MeasurementHero measurement={measurement} currentRecord={currentRecord} />
-      <MeasurementStill measurementId={measurement.id} />
       <MarksCard input={measurement} />
       <MeasurementStats input={measurement} />
       {isLowFrameRate(measurement.fps) && (
@@ -55,6 +54,7 @@ export function MeasurementDetailScreen({ measurement, currentRecord }: Props): 
           message={`This video was below ${RECOMMENDED_MIN_FPS} fps, so the result is less precise.`}
         />
       )}
+      <MeasurementStill measurementId={measurement.id} />
       <Disclaimer />
     </Screen>
   );

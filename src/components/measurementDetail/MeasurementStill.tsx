@@ -4,6 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui';
 import { useServices } from '@/store/ServicesContext';
 import { useSession } from '@/store/SessionContext';
+import { darkColors } from '@/theme';
 
 /** Renders nothing unless this device recorded the measurement and still has its video frame. */
 export function MeasurementStill({ measurementId }: { measurementId: string }): ReactNode {
@@ -13,13 +14,11 @@ export function MeasurementStill({ measurementId }: { measurementId: string }): 
   if (uri === null) return null;
   return (
     <Card accessible role="img" aria-label="Still from your video" style={styles.card}>
-      <Image source={{ uri }} blurRadius={24} style={[StyleSheet.absoluteFill, styles.backdrop]} />
       <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 4, minHeight: 180, overflow: 'hidden' },
-  backdrop: { opacity: 0.4 },
+  card: { flexGrow: 4, minHeight: 180, overflow: 'hidden', backgroundColor: darkColors.surface },
 });
