@@ -1,8 +1,7 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAuthUser } from '@/store/AuthContext';
+import { ReturnHome } from '@/components/shell/ReturnHome';
 
 export default function NotFoundRoute(): ReactNode {
-  return <Redirect href={useAuthUser() ? '/' : '/welcome'} />;
+  return <ReturnHome />;
 }

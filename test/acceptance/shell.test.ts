@@ -5,6 +5,7 @@ import { createAthlete } from '../../dev/seed/createAthlete';
 import {
   createTestServices,
   launchApp,
+  navigateTo,
   pressButton,
   pressControl,
   renderApp,
@@ -26,6 +27,23 @@ it('leads an unknown route to Home', async () => {
   renderApp(await createTestServices(await createAthlete()), '/unknown/route');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+it('leads an unknown route to Welcome when signed out', async () => {
+  const app = renderApp(await createTestServices(), '/unknown/route');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/welcome'));
+});
+
+it('does not mount the tabs twice when a link to an unknown route arrives', async () => {
+  const app = await launchApp();
+
+  await navigateTo('/unknown/route');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+  expect(
+    await screen.findAllByRole('tab', { name: 'Home', includeHiddenElements: true }),
+  ).toHaveLength(1);
 });
 
 it.each([

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { MarkerStep } from '@/components/capture/MarkerStep';
-import { ReturnHome } from '@/components/capture/ReturnHome';
+import { ReturnHome } from '@/components/shell/ReturnHome';
 import { useMeasureFlow } from '@/hooks/measure/useMeasureFlow';
 
 export default function MarkerRoute(): ReactNode {

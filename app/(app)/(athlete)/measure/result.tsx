@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ReturnHome } from '@/components/capture/ReturnHome';
 import { ResultScreen } from '@/components/result/ResultScreen';
+import { ReturnHome } from '@/components/shell/ReturnHome';
 import { useMeasureFlow } from '@/hooks/measure/useMeasureFlow';
 
 export default function ResultRoute(): ReactNode {
