@@ -28,19 +28,25 @@ async function swipeBy(locator, { xDistance = 0, yDistance = 0 }) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('the line of the chart library passes through the markers', async ({ page }) => {
-  const line = page.getByTestId('series-line').locator('path[fill="none"]').last();
-  const vertices = await line.evaluate((path) =>
+/** Returns the screen position of each absolute vertex of the SVG path at `locator`. */
+function getPathVertices(locator) {
+  return locator.evaluate((path) =>
     [...path.getAttribute('d').matchAll(/([\d.]+) ([\d.]+)/g)].map(([, x, y]) =>
       new DOMPoint(Number(x), Number(y)).matrixTransform(path.getScreenCTM()).toJSON(),
     ),
   );
+}
 
-  for (const [index, value] of VALUES.entries()) {
-    const marker = await getCenter(page.getByTestId(`record-point-${value.toFixed(1)}`));
-    expect(Math.hypot(marker.x - vertices[index].x, marker.y - vertices[index].y)).toBeLessThan(
-      0.25,
-    );
+test('the line of the chart library passes through the markers', async ({ page }) => {
+  const line = page.getByTestId('series-line').locator('path[fill="none"]').last();
+  const lineVertices = await getPathVertices(line);
+  const diamondVertices = await getPathVertices(page.getByTestId('record-point-50.5'));
+
+  for (const index of VALUES.keys()) {
+    const [topCorner, rightCorner] = diamondVertices.slice(index * 4);
+    // The markers are drawn newest first.
+    const { x, y } = lineVertices.at(-1 - index);
+    expect(Math.hypot(x - topCorner.x, y - rightCorner.y)).toBeLessThan(0.25);
   }
 });
 

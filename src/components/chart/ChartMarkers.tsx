@@ -18,6 +18,7 @@ interface Props {
 export function ChartMarkers({ layout, metric }: Props): ReactNode {
   const colors = useColors();
   const { size, points, attempts, dotMarkers, recordMarkers } = layout;
+  const [newestRecord] = recordMarkers;
   const lastPoint = points.at(-1);
   const outliers = [...points, ...attempts].filter(({ overflow }) => overflow);
 
@@ -50,16 +51,15 @@ export function ChartMarkers({ layout, metric }: Props): ReactNode {
           strokeLinecap="round"
         />
       )}
-      {recordMarkers.map((point) => (
+      {newestRecord && (
         <Path
-          key={point.best.measurement.id}
-          testID={`record-point-${formatMetricValue(metric, point.best.value)}`}
-          d={getDiamondPath(point, 5)}
+          testID={`record-point-${formatMetricValue(metric, newestRecord.best.value)}`}
+          d={recordMarkers.map((point) => getDiamondPath(point, 5)).join('')}
           fill={RECORD_FILL_COLOR}
           stroke={colors.personalRecord}
           strokeWidth={1.5}
         />
-      ))}
+      )}
     </Svg>
   );
 }

@@ -49,7 +49,7 @@ export interface ChartLayout {
   valueTicks: { y: number; label: string }[];
   /** Ordered by `x`. */
   points: ChartPoint[];
-  /** The points that have room for a marker. */
+  /** The points that have room for a marker. Records are ordered newest first. */
   recordMarkers: ChartPoint[];
   dotMarkers: ChartPoint[];
   attempts: PlotPosition[];
