@@ -1,3 +1,5 @@
+import { max } from 'd3-array';
+
 import { toDayIndex, type LocalDate } from './dates';
 import { getMeasurementValue, type Measurement } from './measurement';
 import { isBetterValue } from './metrics';
@@ -28,4 +30,11 @@ export function getDailyBests(history: readonly Measurement[]): DailyBest[] {
     value: getMeasurementValue(measurement),
     measurement,
   })).sort((first, second) => first.dayIndex - second.dayIndex);
+}
+
+/** Returns the best value of the latest local date, or null for an empty `history`. */
+export function getLatestDailyBestValue(history: readonly Measurement[]): number | null {
+  const latestDate = max(history, ({ localDate }) => localDate);
+  const [dailyBest] = getDailyBests(history.filter(({ localDate }) => localDate === latestDate));
+  return dailyBest?.value ?? null;
 }

@@ -26,7 +26,7 @@ export const goalSchema = z.object({
 });
 export type Goal = z.infer<typeof goalSchema>;
 
-type GoalTarget = Pick<Goal, 'metric' | 'targetValue'>;
+export type GoalTarget = Pick<Goal, 'metric' | 'targetValue'>;
 
 export function isTargetReached({ metric, targetValue }: GoalTarget, value: number): boolean {
   return !isBetterValue(metric, targetValue, value);
@@ -51,6 +51,12 @@ export function selectActiveGoals(goals: readonly Goal[], isPro: boolean): Goal[
   return isPro ? activeGoals : activeGoals.slice(0, FREE_ACTIVE_GOAL_LIMIT);
 }
 
+/** Returns null for a baseline that already reaches the target, such as an estimate above it. */
+export function getValidBaselineValue(goal: Goal): number | null {
+  const { baselineValue } = goal;
+  return baselineValue === null || isTargetReached(goal, baselineValue) ? null : baselineValue;
+}
+
 export interface GoalProgress {
   /** The share of the distance from baseline to target that is covered, from 0 to 1. */
   fraction: number;
@@ -61,11 +67,7 @@ export function calculateGoalProgress(goal: Goal, currentValue: number): GoalPro
   if (isTargetReached(goal, currentValue)) return { fraction: 1, remainingValue: 0 };
 
   const remainingValue = calculateImprovement(goal.metric, goal.targetValue, currentValue);
-  const totalValue = calculateImprovement(
-    goal.metric,
-    goal.targetValue,
-    goal.baselineValue ?? currentValue,
-  );
-  const fraction = totalValue > 0 ? clamp(1 - remainingValue / totalValue, 0, 1) : 0;
-  return { fraction, remainingValue };
+  const baselineValue = getValidBaselineValue(goal) ?? currentValue;
+  const totalValue = calculateImprovement(goal.metric, goal.targetValue, baselineValue);
+  return { fraction: clamp(1 - remainingValue / totalValue, 0, 1), remainingValue };
 }

@@ -1,7 +1,13 @@
 import { FREE_ACTIVE_GOAL_LIMIT } from './freeLimits';
-import { isTargetReached, type Goal } from './goal';
+import { getValidBaselineValue, isTargetReached, type Goal } from './goal';
 import { getMeasurementValue, type Measurement } from './measurement';
 import type { Metric } from './metrics';
+
+/** Returns null once every measurement is deleted, so that a deleted result is no starting point. */
+function selectBaselineValue(goal: Goal, [firstRecord]: readonly Measurement[]): number | null {
+  if (!firstRecord) return null;
+  return getValidBaselineValue(goal) ?? getMeasurementValue(firstRecord);
+}
 
 /**
  * Returns the goals whose state changes after a measurement of `metric` was saved or deleted.
@@ -23,8 +29,7 @@ export function reevaluateGoals(
     const achievingRecord = records.find((record) =>
       isTargetReached(goal, getMeasurementValue(record)),
     );
-    const baselineValue =
-      goal.baselineValue ?? (records[0] ? getMeasurementValue(records[0]) : null);
+    const baselineValue = selectBaselineValue(goal, records);
 
     if (goal.status === 'active' && achievingRecord) {
       changedGoals.push({
@@ -38,7 +43,12 @@ export function reevaluateGoals(
     } else if (goal.status === 'achieved' && !achievingRecord) {
       const canReopen = isPro || activeGoalCount < FREE_ACTIVE_GOAL_LIMIT;
       if (canReopen) activeGoalCount += 1;
-      changedGoals.push({ ...goal, status: canReopen ? 'active' : 'archived', achievedAt: null });
+      changedGoals.push({
+        ...goal,
+        baselineValue,
+        status: canReopen ? 'active' : 'archived',
+        achievedAt: null,
+      });
     }
   }
   return changedGoals;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Bullseye } from '@/components/illustration/Bullseye';
 import {
   AppText,
   Badge,
@@ -13,17 +13,18 @@ import {
   SectionLabel,
 } from '@/components/ui';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
+import { useBaselineText } from '@/hooks/goals/useBaselineText';
 import { useGoalEditor } from '@/hooks/goals/useGoalEditor';
 import { useGoalStatusText } from '@/hooks/goals/useGoalStatusText';
 import type { Goal } from '@/logic/goal';
-import { formatTargetValue } from '@/logic/valueFormat';
 
 import { DeleteGoalButton } from './DeleteGoalButton';
 
 export function AchievedGoalScreen({ goal }: { goal: Goal }): ReactNode {
-  const { metric, targetValue, baselineValue } = goal;
+  const { metric, targetValue } = goal;
   const editor = useGoalEditor(goal);
   const statusText = useGoalStatusText(goal, 'achieved');
+  const baselineText = useBaselineText(goal);
   return (
     <Screen
       header={
@@ -37,12 +38,13 @@ export function AchievedGoalScreen({ goal }: { goal: Goal }): ReactNode {
       }
       contentStyle={styles.content}
     >
-      <Badge label={statusText} icon={CircleCheck} color="success" />
+      <Bullseye style={styles.drawing} />
+      <Badge label={statusText} color="success" />
       <SectionLabel>{METRIC_DISPLAY[metric].name}</SectionLabel>
       <MetricValue metric={metric} value={targetValue} variant="numberHero" color={metric} />
-      {baselineValue !== null && (
+      {baselineText !== null && (
         <AppText color="textSecondary" align="center">
-          {`You started from ${formatTargetValue(metric, baselineValue)}.`}
+          {`You started from ${baselineText}.`}
         </AppText>
       )}
     </Screen>
@@ -51,4 +53,5 @@ export function AchievedGoalScreen({ goal }: { goal: Goal }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', justifyContent: 'center' },
+  drawing: { alignSelf: 'stretch', flexGrow: 1, minHeight: 120, maxHeight: 240 },
 });

@@ -16,15 +16,17 @@ import {
   Skeleton,
   TouchableCard,
 } from '@/components/ui';
+import { METRIC_DISPLAY } from '@/constants/metricDisplay';
+import { useBaselineText } from '@/hooks/goals/useBaselineText';
 import { useGoalStatusText } from '@/hooks/goals/useGoalStatusText';
-import { calculateGoalProgress, type Goal } from '@/logic/goal';
-import { getLatestDailyBestValue } from '@/logic/goals/goalEstimate';
+import { getLatestDailyBestValue } from '@/logic/dailyBests';
+import { calculateGoalProgress, getValidBaselineValue, type Goal } from '@/logic/goal';
 import type { GoalState } from '@/logic/goals/goalState';
 import { formatTargetValue } from '@/logic/valueFormat';
 import { useMeasurements } from '@/store/MeasurementsContext';
 import type { ColorToken } from '@/theme';
 
-import { formatGoalTitle } from './formatGoalTitle';
+const NO_BREAK_SPACE = '\u00A0';
 
 const STATE_ICONS: Record<GoalState, { icon: LucideIcon; iconColor: ColorToken }> = {
   active: { icon: Target, iconColor: 'success' },
@@ -39,13 +41,20 @@ interface Props {
   onPress(): void;
 }
 
+/** Returns "Standing jump 54 cm". A line break never separates the value from its unit. */
+function formatGoalTitle({ metric, targetValue }: Goal): string {
+  const targetText = formatTargetValue(metric, targetValue).replace(' ', NO_BREAK_SPACE);
+  return `${METRIC_DISPLAY[metric].name} ${targetText}`;
+}
+
 export function GoalCard({ goal, state, onPress }: Props): ReactNode {
-  const { metric, baselineValue } = goal;
+  const { metric } = goal;
   const history = useMeasurements().histories[metric];
   const statusText = useGoalStatusText(goal, state);
+  const baselineText = useBaselineText(goal);
   const title = formatGoalTitle(goal);
   const currentValue =
-    state === 'active' ? (getLatestDailyBestValue(history) ?? baselineValue) : null;
+    state === 'active' ? (getLatestDailyBestValue(history) ?? getValidBaselineValue(goal)) : null;
   const progress = currentValue === null ? null : calculateGoalProgress(goal, currentValue);
   const remainingText = progress && `${formatTargetValue(metric, progress.remainingValue)} to go`;
 
@@ -65,8 +74,7 @@ export function GoalCard({ goal, state, onPress }: Props): ReactNode {
           <ProgressBar label={`Progress toward ${title}`} fraction={progress.fraction} />
           <Row justify="space-between">
             <AppText variant="caption" color="textSecondary">
-              {baselineValue !== null &&
-                `${history.length === 0 ? 'From about' : 'From'} ${formatTargetValue(metric, baselineValue)}`}
+              {baselineText !== null && `From ${baselineText}`}
             </AppText>
             <AppText variant="caption" color="textSecondary">
               {remainingText}

@@ -5,9 +5,9 @@ import { AppText, Card } from '@/components/ui';
 import { useIsPro } from '@/hooks/useEntitlement';
 import { useToday } from '@/hooks/useToday';
 import { toDayIndex } from '@/logic/dates';
+import type { GoalTarget } from '@/logic/goal';
 import { explainEstimate, type EstimateExplanation } from '@/logic/goals/estimateText';
 import { estimateGoalDate, getVisibleDailyBests } from '@/logic/goals/goalEstimate';
-import type { GoalTarget } from '@/logic/goals/goalForm';
 import type { Measurement } from '@/logic/measurement';
 import { spacing, type ColorToken } from '@/theme';
 

@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { AppText } from '@/components/ui';
 import type { DailyBest } from '@/logic/dailyBests';
-import type { GoalTarget } from '@/logic/goals/goalForm';
+import type { GoalTarget } from '@/logic/goal';
 import { calculateImprovement, isSprint } from '@/logic/metrics';
 import { formatTargetValue, formatValueWithUnit } from '@/logic/valueFormat';
 import { useColors } from '@/store/ThemeContext';

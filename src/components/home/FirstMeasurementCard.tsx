@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { JumpSequence } from '@/components/illustration/JumpSequence';
 import { AppText, TouchableCard } from '@/components/ui';
+import { openCapture } from '@/hooks/navigation';
 import { useProfile } from '@/hooks/useProfile';
 import { spacing } from '@/theme';
-
-import { openCapture } from './homeNavigation';
 
 const TITLE = 'Take your first measurement';
 

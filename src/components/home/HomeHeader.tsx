@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 
 import { BrandHeader } from '@/components/onboarding/BrandHeader';
 import { Badge } from '@/components/ui';
-import { useStreak } from '@/hooks/useStreak';
-import { useMeasurements } from '@/store/MeasurementsContext';
+import { useIsStreakLoading, useStreak } from '@/hooks/useStreak';
 
 export function HomeHeader(): ReactNode {
-  const { isLoading } = useMeasurements();
+  const isLoading = useIsStreakLoading();
   const streakDayCount = useStreak();
   const streakBadge =
     streakDayCount > 0 ? (

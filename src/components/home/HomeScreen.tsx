@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Button, Screen } from '@/components/ui';
-import { openPaywall } from '@/hooks/navigation';
+import { openCapture, openPaywall } from '@/hooks/navigation';
 import { useIsPro } from '@/hooks/useEntitlement';
 import { useMetricsMeasuredToday } from '@/hooks/useMetricsMeasuredToday';
 import { useToday } from '@/hooks/useToday';
@@ -16,7 +16,6 @@ import { FirstDownloadPlaceholder } from './FirstDownloadPlaceholder';
 import { FirstMeasurementCard } from './FirstMeasurementCard';
 import { HomeGoals } from './HomeGoals';
 import { HomeHeader } from './HomeHeader';
-import { openCapture } from './homeNavigation';
 import { MetricGrid, MetricGridSkeleton } from './MetricGrid';
 
 export function HomeScreen(): ReactNode {

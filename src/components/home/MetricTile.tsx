@@ -11,13 +11,13 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, Icon, MetricValue, Row, Touchable } from '@/components/ui';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
 import type { MetricTileState, TileStatus } from '@/hooks/home/useMetricTiles';
+import { openCapture, openMeasurement, openProgress } from '@/hooks/navigation';
 import { getMeasurementValue, type Measurement } from '@/logic/measurement';
 import type { Metric } from '@/logic/metrics';
 import { formatMetricValue, formatValueWithUnit } from '@/logic/valueFormat';
 import { useStyles } from '@/store/ThemeContext';
 import { MIN_TOUCH_SIZE, spacing, type ColorToken, type ThemeColors } from '@/theme';
 
-import { openCapture, openMeasurement, openProgress } from './homeNavigation';
 import { Sparkline } from './Sparkline';
 
 const ICON_GAP = 6;

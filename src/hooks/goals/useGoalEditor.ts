@@ -3,8 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { getRequestErrorMessage } from '@/constants/errorMessages';
 import { callFunction } from '@/firebase/callFunction';
-import type { Goal } from '@/logic/goal';
-import type { GoalTarget } from '@/logic/goals/goalForm';
+import type { Goal, GoalTarget } from '@/logic/goal';
 import { isGoalLimitReached } from '@/logic/goals/goalState';
 import { getRejectionReason } from '@/logic/rejection';
 import { useServices } from '@/store/ServicesContext';

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control, type UseFormHandleSubmit } from 'react-hook-form';
 
-import { createGoalFormSchema, type GoalFormValues, type GoalTarget } from '@/logic/goals/goalForm';
+import type { GoalTarget } from '@/logic/goal';
+import { createGoalFormSchema, type GoalFormValues } from '@/logic/goals/goalForm';
 import { getMeasurementValue } from '@/logic/measurement';
 import type { Metric } from '@/logic/metrics';
 import { findCurrentRecord } from '@/logic/records';

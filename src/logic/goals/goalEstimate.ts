@@ -1,7 +1,7 @@
 import { getDailyBests, type DailyBest } from '../dailyBests';
 import { addDays, type LocalDate } from '../dates';
 import { getFreeWindowStart } from '../freeLimits';
-import { isTargetReached, type Goal } from '../goal';
+import { isTargetReached, type GoalTarget } from '../goal';
 import type { Measurement } from '../measurement';
 import { calculateImprovement } from '../metrics';
 import { FLOAT_TOLERANCE } from '../numbers';
@@ -36,16 +36,9 @@ export function getVisibleDailyBests(
   );
 }
 
-/** Returns the best value of the date of the last measurement, or null for an empty `history`. */
-export function getLatestDailyBestValue(history: readonly Measurement[]): number | null {
-  const latestDate = history.at(-1)?.localDate;
-  const [dailyBest] = getDailyBests(history.filter(({ localDate }) => localDate === latestDate));
-  return dailyBest?.value ?? null;
-}
-
 /** `history` holds all measurements of the target's metric in chronological order. */
 export function estimateGoalDate(
-  target: Pick<Goal, 'metric' | 'targetValue'>,
+  target: GoalTarget,
   history: readonly Measurement[],
   today: LocalDate,
 ): GoalEstimate {

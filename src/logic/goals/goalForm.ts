@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { findTargetError, GOAL_TARGET_RANGES } from '../goal';
+import { findTargetError, GOAL_TARGET_RANGES, type GoalTarget } from '../goal';
 import { isSprint, metricSchema, type Metric } from '../metrics';
 import { parseDecimal, roundHalfUp } from '../numbers';
 import { formatTargetValue, formatValueWithUnit, getMetricDecimalCount } from '../valueFormat';
@@ -11,11 +11,6 @@ const SPRINT_SUGGESTION_STEPS_S = [0.02, 0.05, 0.1];
 export interface GoalFormValues {
   metric: Metric;
   targetValue: string;
-}
-
-export interface GoalTarget {
-  metric: Metric;
-  targetValue: number;
 }
 
 /** `getRecordValue` returns null for a metric without a measurement. */

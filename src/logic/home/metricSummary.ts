@@ -1,7 +1,6 @@
-import { getDailyBests } from '../dailyBests';
+import { getDailyBests, getLatestDailyBestValue } from '../dailyBests';
 import { addDays, type LocalDate } from '../dates';
 import { getFreeWindowStart } from '../freeLimits';
-import { getLatestDailyBestValue } from '../goals/goalEstimate';
 import type { Measurement } from '../measurement';
 import { METRICS, type Metric } from '../metrics';
 import { findCurrentRecord } from '../records';

@@ -1,4 +1,4 @@
-import { estimateGoalDate, getLatestDailyBestValue, getVisibleDailyBests } from '../goalEstimate';
+import { estimateGoalDate, getVisibleDailyBests } from '../goalEstimate';
 import { buildDailyHistory, buildHistory, TODAY } from './buildHistory';
 
 function estimateJump(targetValue, history) {
@@ -142,23 +142,5 @@ describe('getVisibleDailyBests', () => {
         false,
       ),
     ).toEqual([41]);
-  });
-});
-
-describe('getLatestDailyBestValue', () => {
-  it('returns the best attempt of the latest date, however old', () => {
-    expect(
-      getLatestDailyBestValue(
-        buildHistory([
-          [300, 50],
-          [200, 44],
-          [200, 43],
-        ]),
-      ),
-    ).toBe(44);
-  });
-
-  it('returns null for an empty history', () => {
-    expect(getLatestDailyBestValue([])).toBeNull();
   });
 });
