@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Cake from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
 
+import { ReturnHome } from '@/components/shell/ReturnHome';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { MIN_AGE_YEARS } from '@/logic/profile';
 import { useAuthUser } from '@/store/AuthContext';
@@ -9,13 +10,12 @@ import { useAuthUser } from '@/store/AuthContext';
 import { BrandHeader } from './BrandHeader';
 
 export function AgeLimitScreen(): ReactNode {
-  const isSignedIn = useAuthUser() !== null;
+  // Only a link opens this screen while an account still exists.
+  if (useAuthUser() !== null) return <ReturnHome />;
   return (
     <Screen
       header={<BrandHeader />}
-      footer={
-        <Button label="Got it" onPress={() => router.dismissTo(isSignedIn ? '/' : '/welcome')} />
-      }
+      footer={<Button label="Got it" onPress={() => router.dismissTo('/welcome')} />}
     >
       <EmptyState
         icon={Cake}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { PlatformSignInButtons } from '@/components/account/PlatformSignInButton
 import { Button, FormTextField, IconButton, Screen, ScreenHeader } from '@/components/ui';
 import { signInWithEmail, signUpWithEmail } from '@/firebase/emailAuth';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useEmailParameter } from '@/hooks/useEmailParameter';
 import {
   MIN_PASSWORD_LENGTH,
   signInFormSchema,
@@ -50,7 +51,7 @@ const MODES = {
 export function CredentialsScreen({ mode }: { mode: keyof typeof MODES }): ReactNode {
   const { name, title, message, schema, authenticate, passwordProps, alternative } = MODES[mode];
   const { firebase } = useServices();
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const email = useEmailParameter();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(schema),

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { Button, EmptyState, FormTextField, Screen, ScreenHeader } from '@/compo
 import { requestPasswordReset } from '@/firebase/emailAuth';
 import { navigateBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useEmailParameter } from '@/hooks/useEmailParameter';
 import { passwordResetFormSchema } from '@/logic/onboarding/credentials';
 import { useServices } from '@/store/ServicesContext';
 
@@ -17,7 +17,7 @@ import { Introduction } from './Introduction';
 
 export function PasswordResetScreen(): ReactNode {
   const { firebase } = useServices();
-  const { email: initialEmail = '' } = useLocalSearchParams<{ email?: string }>();
+  const initialEmail = useEmailParameter();
   const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordResetFormSchema),

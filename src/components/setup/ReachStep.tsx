@@ -36,14 +36,14 @@ export function ReachStep(): ReactNode {
         />
       }
     >
-      <Card>
-        <StandingReachGuide height={windowHeight * GUIDE_HEIGHT_FRACTION} />
-      </Card>
       <StandingReachField
         {...standingReach}
         isLarge
         hint="No tape measure nearby? You can add it later."
       />
+      <Card>
+        <StandingReachGuide height={windowHeight * GUIDE_HEIGHT_FRACTION} />
+      </Card>
     </SetupStep>
   );
 }

@@ -4,10 +4,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { CONNECTION_ERROR_MESSAGE } from '@/constants/errorMessages';
 
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../dev/emulatorSettings';
-import { createAccount, TEST_PASSWORD } from '../../dev/seed/authAccounts';
-import { createAthlete } from '../../dev/seed/createAthlete';
-import { createTestServices, enterText, pressButton, renderApp } from '../support/renderApp';
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulatorSettings';
+import { createAccount, TEST_PASSWORD } from '../../../dev/seed/authAccounts';
+import { createAthlete } from '../../../dev/seed/createAthlete';
+import { createTestServices, enterText, pressButton, renderApp } from '../../support/renderApp';
 
 async function openFromWelcome(buttonName) {
   const app = renderApp(await createTestServices());
@@ -106,6 +106,12 @@ describe('sign-in', () => {
 
     expect(await screen.findByText(CONNECTION_ERROR_MESSAGE)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  });
+
+  it('ignores a repeated e-mail parameter in a link', async () => {
+    renderApp(await createTestServices(), '/sign-in?email=a&email=b');
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('');
   });
 
   it('reveals the password on request', async () => {

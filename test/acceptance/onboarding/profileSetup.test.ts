@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { setLogLevel } from 'firebase/firestore/lite';
 
 import { CONNECTION_ERROR_MESSAGE } from '@/constants/errorMessages';
 
-import { readCollection, readDocument } from '../../dev/seed/adminFirestore';
-import { createAccount } from '../../dev/seed/authAccounts';
-import { dropNextResponse } from '../support/dropNextResponse';
-import { createTestClient } from '../support/firebaseClients';
-import { enterBirthDate, selectOption } from '../support/profileForm';
+import { readCollection, readDocument } from '../../../dev/seed/adminFirestore';
+import { createAccount } from '../../../dev/seed/authAccounts';
+import { dropNextResponse } from '../../support/dropNextResponse';
+import { createTestClient } from '../../support/firebaseClients';
+import { enterBirthDate, selectOption } from '../../support/profileForm';
 import {
   createTestServices,
   enterText,
@@ -16,10 +15,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-} from '../support/renderApp';
-
-// Firestore logs each request that the offline tests fail on purpose.
-setLogLevel('silent');
+} from '../../support/renderApp';
 
 const SETUP_TIME = Date.parse('2025-06-15T12:00Z');
 
@@ -197,6 +193,15 @@ describe('minimum age', () => {
     expect(app.getPathname()).toBe('/welcome');
   });
 
+  it('does not tell a signed-in athlete that their account is deleted', async () => {
+    const app = await launchApp();
+
+    await navigateTo('/age-limit');
+
+    expect(screen.queryByText('See you when you’re 13')).not.toBeOnTheScreen();
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+
   it('lets the athlete correct a mistyped year', async () => {
     await openSetup();
     await submitBirthDate('2020-04-12');
@@ -217,67 +222,5 @@ describe('minimum age', () => {
 
     expect(await screen.findByText(CONNECTION_ERROR_MESSAGE)).toBeVisible();
     expect(app.getPathname()).toBe('/profile-setup');
-  });
-});
-
-describe('profile editing', () => {
-  async function openEditor() {
-    const app = await launchApp();
-    await navigateTo('/settings/profile');
-    return app;
-  }
-
-  it('saves the changes and goes back', async () => {
-    const app = await openEditor();
-
-    await selectOption('Sport', 'Basketball');
-    await selectOption('Position', 'Center');
-    await enterText('Standing reach', ' 265 ');
-    await pressButton('Save profile');
-
-    await waitFor(() => expect(app.getPathname()).toBe('/'));
-    expect(await readDocument(`users/${app.athlete.userId}`)).toMatchObject({
-      sport: 'basketball',
-      position: 'center',
-      standingReachCm: 265,
-    });
-  });
-
-  it('requires a new position after a change of sport', async () => {
-    await openEditor();
-
-    await selectOption('Sport', 'Basketball');
-    await pressButton('Save profile');
-
-    expect(await screen.findByText('Choose your position.')).toBeVisible();
-  });
-
-  it('rejects a birth date under 13 beside the field', async () => {
-    await openEditor();
-
-    await enterText('Year', String(new Date().getFullYear() - 5));
-    await pressButton('Save profile');
-
-    expect(await screen.findByText('Leapmark is for athletes aged 13 and over.')).toBeVisible();
-  });
-
-  it('keeps the form when the server is unreachable', async () => {
-    const app = await openEditor();
-    await app.setOnline(false);
-
-    await enterText('Standing reach', '250');
-    await pressButton('Save profile');
-
-    expect(await screen.findByText(CONNECTION_ERROR_MESSAGE)).toBeVisible();
-    expect(screen.getByLabelText('Standing reach')).toHaveDisplayValue('250');
-  });
-
-  it('asks before discarding changes', async () => {
-    await openEditor();
-    await pressControl('radio', '6');
-
-    await pressButton('Back');
-
-    expect(await screen.findByText('Leave without saving?')).toBeVisible();
   });
 });
