@@ -4,7 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppText, FieldError, Row, TextField } from '@/components/ui';
 import { useProfileField } from '@/hooks/profile/useProfileForm';
 import { useToday } from '@/hooks/useToday';
-import { formatBirthDate, parseBirthDate } from '@/logic/onboarding/birthDate';
+import { formatBirthDate, isDatePartComplete, parseBirthDate } from '@/logic/onboarding/birthDate';
 import { spacing } from '@/theme';
 
 /** Day, month and year each have a field, so the entry does not depend on a region's date order. */
@@ -22,12 +22,12 @@ export function BirthDateField({ isLarge }: { isLarge?: boolean }): ReactNode {
 
   function handleDayChange(day: string): void {
     onChange({ ...value, day });
-    if (day.length === 2 && value.month === '') monthInputRef.current?.focus();
+    if (isDatePartComplete('day', day) && value.month === '') monthInputRef.current?.focus();
   }
 
   function handleMonthChange(month: string): void {
     onChange({ ...value, month });
-    if (month.length === 2 && value.year === '') yearInputRef.current?.focus();
+    if (isDatePartComplete('month', month) && value.year === '') yearInputRef.current?.focus();
   }
 
   return (
@@ -66,7 +66,7 @@ export function BirthDateField({ isLarge }: { isLarge?: boolean }): ReactNode {
       <FieldError message={errorMessage} />
       {errorMessage === undefined && (
         <AppText variant="caption" color="textSecondary">
-          {result.isValid ? formatBirthDate(result.birthDate) : 'For example, 27 3 2007'}
+          {result.isValid ? formatBirthDate(result.birthDate) : 'For example, 27 03 2007'}
         </AppText>
       )}
     </View>

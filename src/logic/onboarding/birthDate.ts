@@ -3,6 +3,7 @@ import { localDateSchema, type LocalDate } from '../dates';
 import { calculateAgeYears } from '../profile';
 
 const MAX_AGE_YEARS = 110;
+const MAX_PART_VALUES = { day: 31, month: 12 };
 
 /** The text of the three birth date fields. */
 export interface BirthDateInput {
@@ -26,7 +27,9 @@ export function parseBirthDate(input: BirthDateInput, today: LocalDate): BirthDa
   const year = input.year.trim();
   if (!day || !month || !year) return createFailure('Enter the day, month and year.');
   if (!/^\d{4}$/.test(year)) return createFailure('Enter all four digits of the year.');
-  if (Number(month) > 12) return createFailure('The month is a number from 1 to 12.');
+  if (Number(month) > MAX_PART_VALUES.month) {
+    return createFailure('The month is a number from 1 to 12.');
+  }
 
   const birthDate = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   if (!localDateSchema.safeParse(birthDate).success) {
@@ -37,6 +40,11 @@ export function parseBirthDate(input: BirthDateInput, today: LocalDate): BirthDa
   const ageYears = calculateAgeYears(birthDate, today);
   if (ageYears > MAX_AGE_YEARS) return createFailure('That’s too long ago. Check the year.');
   return { isValid: true, birthDate, ageYears };
+}
+
+/** Returns whether no further digit can follow `text`, as after the month "4". */
+export function isDatePartComplete(part: 'day' | 'month', text: string): boolean {
+  return text.length === 2 || Number(`${text}0`) > MAX_PART_VALUES[part];
 }
 
 export function toBirthDateInput(birthDate: LocalDate): BirthDateInput {

@@ -1,4 +1,4 @@
-import { parseBirthDate } from '../birthDate';
+import { isDatePartComplete, parseBirthDate } from '../birthDate';
 
 const TODAY = '2027-01-07';
 
@@ -26,4 +26,14 @@ it.each([
   ['12', '4', '1908', 'That’s too long ago. Check the year.'],
 ])('rejects day "%s", month "%s", year "%s"', (day, month, year, errorMessage) => {
   expect(parseBirthDate({ day, month, year }, TODAY)).toEqual({ isValid: false, errorMessage });
+});
+
+it.each([
+  ['day', '3', false],
+  ['day', '4', true],
+  ['month', '1', false],
+  ['month', '2', true],
+  ['month', '01', true],
+])('reports the %s "%s" as complete: %s', (part, text, expectedResult) => {
+  expect(isDatePartComplete(part, text)).toBe(expectedResult);
 });
