@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppShell } from '@/components/shell/AppShell';
 import { RootNavigator } from '@/components/shell/RootNavigator';
+import { TodayProvider } from '@/components/shell/TodayProvider';
 import { AuthProvider } from '@/store/AuthContext';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/shell/RecoveryScreen';
@@ -10,7 +11,9 @@ export default function RootLayout(): ReactNode {
   return (
     <AppShell>
       <AuthProvider>
-        <RootNavigator />
+        <TodayProvider>
+          <RootNavigator />
+        </TodayProvider>
       </AuthProvider>
     </AppShell>
   );

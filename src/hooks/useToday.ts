@@ -1,7 +1,7 @@
-import { getLocalDate, type LocalDate } from '@/logic/dates';
-
-import { useClockValue } from './useClockValue';
+import type { LocalDate } from '@/logic/dates';
+import { TodayContext } from '@/store/TodayContext';
+import { useRequiredContext } from '@/store/useRequiredContext';
 
 export function useToday(): LocalDate {
-  return useClockValue((clock) => getLocalDate(clock.getNow(), clock.getTimeZone()));
+  return useRequiredContext(TodayContext, 'TodayProvider');
 }

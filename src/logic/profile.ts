@@ -19,7 +19,7 @@ export type Position = (typeof POSITIONS_BY_SPORT)[Sport][number];
 export const AGE_BANDS = ['13-15', '16-20', '21-30', '31+'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];
 
-export const standingReachSchema = z
+const standingReachSchema = z
   .int()
   .min(STANDING_REACH_RANGE_CM.min)
   .max(STANDING_REACH_RANGE_CM.max);
