@@ -2,7 +2,6 @@ import { deviceClock } from '@/services/clock';
 import { createNetworkMonitor } from '@/services/network';
 import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
@@ -13,13 +12,11 @@ import { createDevMediaServices } from './media/createDevMediaServices';
 
 export function createDevServices(): Services {
   const isBrowser = Platform.OS === 'web';
-  // The emulators run on the machine that serves this bundle.
-  const devServerUrl = new URL(
-    isBrowser ? window.location.href : `http://${Constants.expoConfig?.hostUri}`,
-  );
+  // The emulators run beside the dev server. On a phone, @expo/metro-runtime sets `location` to it.
+  const emulatorHost = window.location.hostname;
   const persistence = isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
   return {
-    firebase: createEmulatorClient(devServerUrl.hostname, persistence),
+    firebase: createEmulatorClient(emulatorHost, persistence),
     storage: AsyncStorage,
     network: isBrowser ? browserNetworkMonitor : createNetworkMonitor(),
     clock: deviceClock,
