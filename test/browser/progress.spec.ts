@@ -15,12 +15,18 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Puts one finger on the center of `locator`. */
+async function startTouch(locator) {
+  const session = await locator.page().context().newCDPSession(locator.page());
+  const center = await getCenter(locator);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [center] });
+  return { session, ...center };
+}
+
 /** Drags one finger from the center of `locator`. */
 async function swipeBy(locator, { xDistance = 0, yDistance = 0 }) {
   const stepCount = 12;
-  const session = await locator.page().context().newCDPSession(locator.page());
-  const { x, y } = await getCenter(locator);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  const { session, x, y } = await startTouch(locator);
   for (let step = 1; step <= stepCount; step++) {
     const point = { x: x + (xDistance * step) / stepCount, y: y + (yDistance * step) / stepCount };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
@@ -56,6 +62,12 @@ test('a horizontal drag on the plot selects the nearest point', async ({ page })
   await expect(page.getByTestId('chart-headline')).toContainText('41.0');
 });
 
+test('a hold on the plot selects a point before the finger lifts', async ({ page }) => {
+  await startTouch(page.getByRole('slider'));
+
+  await expect(page.getByTestId('chart-cursor')).toBeVisible();
+});
+
 test('a vertical drag on the plot scrolls and selects nothing', async ({ page }) => {
   await swipeBy(page.getByRole('slider'), { yDistance: -150 });
 
@@ -64,6 +76,7 @@ test('a vertical drag on the plot scrolls and selects nothing', async ({ page })
   await expect(page.getByTestId('chart-cursor')).toBeHidden();
 });
 
+// Swipes with the mouse, because Chromium suppresses the click of a tap that follows a touch fling.
 test('a swipe uncovers the Delete button without opening the row', async ({ page }) => {
   const row = page.getByRole('button', { name: /^50.5 cm/ });
   const { x, y } = await getCenter(row);

@@ -46,14 +46,16 @@ for (const [stateName, seed] of Object.entries(STATES)) {
   });
 }
 
-test('state loading and failed download', async ({ page, openApp, captureScreen }) => {
-  await page.route(/runQuery/, (route) => {
-    if (!route.request().postData()?.includes('"measurements"')) return route.continue();
-  });
+test('state loading', async ({ page, openApp, captureScreen }) => {
+  await page.route(/:runQuery/, () => {});
   await openApp({}, '/progress');
   await page.getByLabel('Loading your progress').waitFor();
   await captureScreen('progress/loading');
+});
 
+test('state failed download', async ({ page, openApp, captureScreen }) => {
+  await page.route(/:runQuery/, (route) => route.abort());
+  await openApp({}, '/progress');
   await page.getByText('Your results haven’t loaded').waitFor();
   await captureScreen('progress/failed-download');
 });
@@ -80,6 +82,17 @@ test('measurement detail and Undo', async ({ page, openApp, captureScreen }) => 
   await page.getByRole('button', { name: 'Delete' }).click();
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureScreen('progress/undo');
+});
+
+test('locked and missing measurement', async ({ page, openApp, captureScreen }) => {
+  const [older, record] = buildDailySeeds('standing', [42, 46], 20);
+  await openApp({ measurements: [{ ...older, id: 'older' }, record] }, '/measurement/older');
+  await page.getByText('This measurement is kept for you').waitFor();
+  await captureScreen('progress/detail-locked');
+
+  await page.goto('/measurement/unknown');
+  await page.getByText('This measurement is gone').waitFor();
+  await captureScreen('progress/detail-missing');
 });
 
 test('list with pending, rejected and swiped rows', async ({ page, openApp, captureScreen }) => {

@@ -37,7 +37,8 @@ export function SeriesLine({ layout: { points, plot, size }, color }: Props): Re
       <LineChart
         // LineChart mounts two label views for each item of `data`, and none for `data2`.
         data={[firstPoint, lastPoint].map(toDataItem)}
-        color1="transparent"
+        // An empty index range, so that `data` gets no SVG layer of its own.
+        endIndex1={-1}
         data2={points.map(toDataItem)}
         width={size.width}
         height={plotHeight}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
+import { getSparklineDomain } from '@/logic/home/metricSummary';
 import { isSprint, type Metric } from '@/logic/metrics';
 import { useColors } from '@/store/ThemeContext';
 
@@ -25,7 +26,7 @@ export function Sparkline({ metric, values }: Props): ReactNode {
   const [top, bottom] = [DOT_RADIUS, HEIGHT - DOT_RADIUS];
   const xScale = scaleLinear([0, values.length - 1], [DOT_RADIUS, width - DOT_RADIUS]);
   const yScale = scaleLinear(
-    [Math.min(...values), Math.max(...values)],
+    getSparklineDomain(metric, values),
     isSprint(metric) ? [top, bottom] : [bottom, top],
   );
 

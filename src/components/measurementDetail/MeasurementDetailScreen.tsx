@@ -1,9 +1,10 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MeasurementStats } from '@/components/measurement/MeasurementStats';
-import { Button, Disclaimer, Notice, Screen, ScreenHeader } from '@/components/ui';
+import { Button, Disclaimer, Notice, Row, Screen, ScreenHeader } from '@/components/ui';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
 import { useMakeCard } from '@/hooks/card/useMakeCard';
 import { navigateBack } from '@/hooks/navigation';
@@ -34,15 +35,20 @@ export function MeasurementDetailScreen({ measurement, currentRecord }: Props): 
     <Screen
       header={<ScreenHeader title={METRIC_DISPLAY[measurement.metric].name} />}
       footer={
-        <>
-          <Button label="Make card" icon={Share2} onPress={() => makeCard(measurement)} />
+        <Row>
           <Button
             label="Delete"
             icon={Trash2}
             variant="destructive"
             onPress={() => deletion.run()}
           />
-        </>
+          <Button
+            label="Make card"
+            icon={Share2}
+            style={styles.cardButton}
+            onPress={() => makeCard(measurement)}
+          />
+        </Row>
       }
     >
       <MeasurementHero measurement={measurement} currentRecord={currentRecord} />
@@ -59,3 +65,7 @@ export function MeasurementDetailScreen({ measurement, currentRecord }: Props): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cardButton: { flex: 1 },
+});

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Video from 'lucide-react-native/icons/video';
@@ -8,6 +7,7 @@ import type { ViewProps } from 'react-native';
 import { FirstDownloadPlaceholder } from '@/components/home/FirstDownloadPlaceholder';
 import { Card, EmptyState, Skeleton } from '@/components/ui';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
+import { openCapture } from '@/hooks/navigation';
 import { useChartSize } from '@/hooks/progress/useChartSize';
 import { formatDayAndMonth } from '@/logic/dateFormat';
 import { getMeasurementValue, type Measurement } from '@/logic/measurement';
@@ -59,7 +59,7 @@ function EmptyChartContent({
   const measureAction = {
     label: 'Measure now',
     icon: Video,
-    onPress: () => router.navigate({ pathname: '/measure/capture', params: { metric } }),
+    onPress: () => openCapture(metric),
   };
 
   if (hasPendingResult) {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, MetricValue, Row } from '@/components/ui';
+import { openMeasurement } from '@/hooks/navigation';
 import { formatTimeOfDay } from '@/logic/dateFormat';
 import { getMeasurementValue, type Measurement } from '@/logic/measurement';
 import { describeRecordStatus } from '@/logic/progress/progressText';
@@ -37,11 +37,7 @@ export const MeasurementRow = memo(function MeasurementRow({
   ].join(', ');
 
   return (
-    <DeletableRow
-      label={label}
-      onPress={() => router.navigate({ pathname: '/measurement/[id]', params: { id } })}
-      onDelete={() => onDelete(id)}
-    >
+    <DeletableRow label={label} onPress={() => openMeasurement(id)} onDelete={() => onDelete(id)}>
       <Row>
         <View style={styles.text}>
           <Row>

@@ -1,5 +1,5 @@
 import { getLatestDailyBestValue } from '../dailyBests';
-import { buildHistory } from '../goals/__tests__/buildHistory';
+import { buildHistory } from './buildHistory';
 
 describe('getLatestDailyBestValue', () => {
   it('returns the best attempt of the latest date, however old', () => {

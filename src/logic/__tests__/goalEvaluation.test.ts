@@ -1,5 +1,5 @@
 import { reevaluateGoals } from '../goalEvaluation';
-import { buildDailyHistory } from '../goals/__tests__/buildHistory';
+import { buildDailyHistory } from './buildHistory';
 
 function reevaluateGoal(overrides, recordValues) {
   const goal = { metric: 'standing', targetValue: 50, status: 'active', ...overrides };

@@ -3,6 +3,7 @@ import { addDays, type LocalDate } from '../dates';
 import { getFreeWindowStart } from '../freeLimits';
 import type { Measurement } from '../measurement';
 import { METRICS, type Metric } from '../metrics';
+import { getMinValueSpan } from '../progress/valueAxis';
 import { findCurrentRecord } from '../records';
 
 const SPARKLINE_POINT_COUNT = 7;
@@ -31,6 +32,16 @@ export function summarizeMetric(
   const dailyBests = getDailyBests(history.filter(({ localDate }) => localDate >= windowStart));
   const sparklineValues = dailyBests.slice(-SPARKLINE_POINT_COUNT).map(({ value }) => value);
   return { latestValue, record, sparklineValues };
+}
+
+/** Spans at least half of the graph's minimum, so that noise does not fill the sparkline's height. */
+export function getSparklineDomain(
+  metric: Metric,
+  values: readonly number[],
+): [min: number, max: number] {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const missingSpan = Math.max(0, getMinValueSpan(metric) / 2 - (max - min));
+  return [min - missingSpan / 2, max + missingSpan / 2];
 }
 
 /** Returns the first metric that the daily limit allows, or null when it allows none. */

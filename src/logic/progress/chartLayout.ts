@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale';
 
 import type { DailyBest } from '../dailyBests';
 import { compareByMeasuredAt } from '../measurement';
-import { isSprint } from '../metrics';
+import { isSprint, type Metric } from '../metrics';
 import { clamp, roundHalfUp } from '../numbers';
 import { fitTrend, getTrendValue } from '../trend';
 import { formatValueWithUnit } from '../valueFormat';
@@ -79,15 +79,18 @@ function selectRecordMarkers(points: readonly ChartPoint[]): ChartPoint[] {
   return selectSpacedPositions(recordPoints, MIN_RECORD_MARKER_DISTANCE);
 }
 
-/** Of the reference heights beyond the axis, only the one nearest to `latestValue` is labelled. */
-function selectLabelledGuides(guides: PositionedGuide[], latestValue: number): PositionedGuide[] {
-  const distantReferences = guides.filter(({ kind, overflow }) => kind === 'reference' && overflow);
-  const nearestReference = least(distantReferences, ({ value }) => Math.abs(value - latestValue));
-  return guides.filter((guide) => guide === nearestReference || !distantReferences.includes(guide));
+/** The two net heights share one label when both are beyond the same edge of the plot. */
+function mergeDistantNets(guides: PositionedGuide[]): PositionedGuide[] {
+  const [lowNet, highNet] = guides.filter(({ kind }) => kind === 'reference');
+  if (!lowNet?.overflow || lowNet.overflow !== highNet?.overflow) return guides;
+  return [
+    ...guides.filter(({ kind }) => kind === 'goal'),
+    { ...highNet, label: `Net ${lowNet.value} / ${highNet.value} cm` },
+  ];
 }
 
 function getLabelRequests(
-  { metric, summary }: ProgressSeries,
+  metric: Metric,
   guides: PositionedGuide[],
   points: ChartPoint[],
   plot: Box,
@@ -97,7 +100,7 @@ function getLabelRequests(
   if (isSprint(metric)) {
     requests.push({ kind: 'note', text: 'Faster is up', arrow: 'up', y: plot.top, ...plotEdges });
   }
-  for (const { kind, label, overflow, y } of selectLabelledGuides(guides, summary.latest.value)) {
+  for (const { kind, label, overflow, y } of mergeDistantNets(guides)) {
     requests.push({ kind, text: label, arrow: overflow, y, ...plotEdges });
   }
   for (const { x, y, best } of points.filter(({ overflow }) => overflow)) {
@@ -159,7 +162,7 @@ export function buildChartLayout(
   const recordMarkers = selectRecordMarkers(points);
   const hasRoomForDots = points.length * MIN_DOT_MARKER_DISTANCE <= plot.right - plot.left;
   const dotPoints = hasRoomForDots ? points : points.slice(-1);
-  const labelRequests = getLabelRequests(series, positionedGuides, points, plot);
+  const labelRequests = getLabelRequests(series.metric, positionedGuides, points, plot);
 
   return {
     size,

@@ -26,7 +26,7 @@ export const AGGREGATION_LABELS: Record<Aggregation, string> = {
 
 export interface PeriodChange {
   direction: 'better' | 'worse' | 'equal';
-  /** "7.3 cm in 90 days" */
+  /** "7.3 cm in 90 days", or "0.08 s faster": beside a time, an arrow alone is ambiguous. */
   text: string;
   /** "7.3 cm higher in 90 days" */
   spokenText: string;
@@ -57,7 +57,7 @@ export function describeChange(series: ProgressSeries): PeriodChange | null {
     : formatDayCount(latest.dayIndex - first.dayIndex);
   return {
     direction,
-    text: `${amount} in ${duration}`,
+    text: isSprint(metric) ? `${amount} ${comparatives[direction]}` : `${amount} in ${duration}`,
     spokenText: `${amount} ${comparatives[direction]} in ${duration}`,
   };
 }

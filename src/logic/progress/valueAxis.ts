@@ -1,6 +1,6 @@
 import { extent, range, sort, tickStep } from 'd3-array';
 
-import { isSprint } from '../metrics';
+import { isSprint, type Metric } from '../metrics';
 import { FLOAT_TOLERANCE } from '../numbers';
 import { formatDecimal } from '../valueFormat';
 import type { ProgressSeries } from './progressSeries';
@@ -18,6 +18,10 @@ export interface ValueAxis {
   min: number;
   max: number;
   ticks: { value: number; label: string }[];
+}
+
+export function getMinValueSpan(metric: Metric): number {
+  return isSprint(metric) ? MIN_SPRINT_SPAN_S : MIN_JUMP_SPAN_CM;
 }
 
 function getExtent(values: readonly number[]): [min: number, max: number] {
@@ -62,7 +66,7 @@ function roundAxis(low: number, high: number, minSpan: number, decimalCount: num
 
 /** Fits round bounds to `series`, and to each of `guideValues` that would not flatten it. */
 export function buildValueAxis(series: ProgressSeries, guideValues: readonly number[]): ValueAxis {
-  const minSpan = isSprint(series.metric) ? MIN_SPRINT_SPAN_S : MIN_JUMP_SPAN_CM;
+  const minSpan = getMinValueSpan(series.metric);
   let [low, high] = getDataExtent(series, minSpan);
 
   const maxSpan = MAX_GUIDE_SPAN_RATIO * Math.max(high - low, minSpan);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { CONNECTION_ERROR_MESSAGE } from '@/constants/errorMessages';
 
@@ -8,6 +8,7 @@ import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulator
 import { createAccount, TEST_PASSWORD } from '../../../dev/seed/authAccounts';
 import { createAthlete } from '../../../dev/seed/createAthlete';
 import { createTestServices, enterText, pressButton, renderApp } from '../../support/renderApp';
+import { runAndAdvanceTimers } from '../../support/runAndAdvanceTimers';
 
 async function openFromWelcome(buttonName) {
   const app = renderApp(await createTestServices());
@@ -125,17 +126,12 @@ describe('sign-in', () => {
 });
 
 describe('sign-in without a response', () => {
-  afterEach(() => jest.useRealTimers());
-
   async function submitAndAdvanceTimers(elapsedMs) {
     const { email } = await createAthlete();
     const { interceptor } = await openSignIn();
     await enterCredentials(email);
     jest.spyOn(interceptor, 'handleRequest').mockReturnValueOnce(new Promise(() => {}));
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-    await pressButton('Sign in');
-    await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
-    jest.useRealTimers();
+    await runAndAdvanceTimers(() => pressButton('Sign in'), elapsedMs);
   }
 
   it('is still busy just before 15 s', async () => {

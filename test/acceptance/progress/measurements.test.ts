@@ -5,6 +5,7 @@ import { readCollection } from '../../../dev/seed/adminFirestore';
 import { launchOfflineApp } from '../../support/offlineApp';
 import { buildDailySeeds } from '../../support/progressSeeds';
 import { launchApp, navigateTo, pressButton } from '../../support/renderApp';
+import { runAndAdvanceTimers } from '../../support/runAndAdvanceTimers';
 import { createMeasurementSave } from '../../sync/operations';
 
 const seed = { measurements: buildDailySeeds('standing', [28, 46, 30.7]) };
@@ -68,11 +69,9 @@ describe('deleting', () => {
   it('reaches the server after the Undo timeout', async () => {
     const { athlete } = await launchProgress(seed);
 
-    await deleteRow('46.0 cm');
+    await runAndAdvanceTimers(() => deleteRow('46.0 cm'), 5000);
 
-    await waitFor(async () => expect(await readDeletedValues(athlete)).toEqual([46]), {
-      interval: 500,
-    });
+    await waitFor(async () => expect(await readDeletedValues(athlete)).toEqual([46]));
   });
 
   it('is undone for the last of two rows only', async () => {

@@ -1,5 +1,5 @@
+import { buildDailyHistory, buildHistory, TODAY } from '../../__tests__/buildHistory';
 import { estimateGoalDate, getVisibleDailyBests } from '../goalEstimate';
-import { buildDailyHistory, buildHistory, TODAY } from './buildHistory';
 
 function estimateJump(targetValue, history) {
   return estimateGoalDate({ metric: 'standing', targetValue }, history, TODAY);

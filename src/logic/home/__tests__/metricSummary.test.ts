@@ -1,6 +1,6 @@
-import { buildDailyHistory, buildHistory, TODAY } from '../../goals/__tests__/buildHistory';
+import { buildDailyHistory, buildHistory, TODAY } from '../../__tests__/buildHistory';
 import { METRICS } from '../../metrics';
-import { findAvailableMetric, summarizeMetric } from '../metricSummary';
+import { findAvailableMetric, getSparklineDomain, summarizeMetric } from '../metricSummary';
 
 describe('summarizeMetric', () => {
   const history = buildHistory([
@@ -43,6 +43,16 @@ describe('summarizeMetric', () => {
 
   it('returns null for an empty history', () => {
     expect(summarizeMetric([], TODAY, true)).toBeNull();
+  });
+});
+
+describe('getSparklineDomain', () => {
+  it('centers 1 cm of noise in 4 cm', () => {
+    expect(getSparklineDomain('standing', [45, 46])).toEqual([43.5, 47.5]);
+  });
+
+  it('fits a larger change exactly', () => {
+    expect(getSparklineDomain('standing', [52, 45])).toEqual([45, 52]);
   });
 });
 

@@ -1,10 +1,11 @@
 import { pairs, range } from 'd3-array';
 
+import { buildHistory, TODAY, toDailyEntries } from '../../__tests__/buildHistory';
 import { recomputePRs } from '../../records';
 import { buildChartLayout, findNearestPoint } from '../chartLayout';
 import { selectGuides } from '../guides';
 import { buildProgressSeries } from '../progressSeries';
-import { buildHistory, buildLayout, SMALL_CHART_SIZE, TODAY, toDailyEntries } from './fixtures';
+import { buildLayout, SMALL_CHART_SIZE } from './fixtures';
 
 const getLabels = (ticks) => ticks.map(({ label }) => label);
 const getRecordValues = (layout) => layout.recordMarkers.map(({ best }) => best.value).sort();
@@ -151,10 +152,10 @@ describe('guides', () => {
     expect(labels).toMatchObject([{ text: 'Goal 305 cm' }, { text: 'Hoop 305 cm' }]);
   });
 
-  it('labels only the nearer of two distant nets', () => {
+  it('gives two distant nets one label', () => {
     const guides = selectGuides('reach', [], 'volleyball');
     const { labels } = buildLayout([[0, 298]], { metric: 'reach', guides });
-    expect(labels).toMatchObject([{ text: 'Men’s net 243 cm', arrow: 'down' }]);
+    expect(labels).toMatchObject([{ text: 'Net 224 / 243 cm', arrow: 'down' }]);
   });
 });
 

@@ -1,5 +1,5 @@
+import { buildHistory, TODAY } from '../../__tests__/buildHistory';
 import { getPeriodStart, isPeriodLocked, PERIODS, selectPeriodMeasurements } from '../periods';
-import { buildHistory, TODAY } from './fixtures';
 
 function selectValues(entries, period) {
   return selectPeriodMeasurements(buildHistory(entries), period, TODAY).map(

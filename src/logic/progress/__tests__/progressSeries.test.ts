@@ -1,6 +1,7 @@
 import { range } from 'd3-array';
 
-import { buildSeries, TODAY, toDailyEntries } from './fixtures';
+import { buildSeries } from './fixtures';
+import { TODAY, toDailyEntries } from '../../__tests__/buildHistory';
 import { fromDayIndex } from '../../dates';
 
 const getValues = (points) => points.map(({ value }) => value);

@@ -1,10 +1,11 @@
+import { buildHistory, toDailyEntries } from '../../__tests__/buildHistory';
 import {
   describeChange,
   describeRecordStatus,
   describeSeries,
   formatWeeklyRate,
 } from '../progressText';
-import { buildHistory, buildSeries, toDailyEntries } from './fixtures';
+import { buildSeries } from './fixtures';
 
 describe('describeChange', () => {
   it.each([
@@ -22,6 +23,11 @@ describe('describeChange', () => {
       { metric },
     );
     expect(describeChange(series)).toMatchObject({ direction, spokenText });
+  });
+
+  it('says in the visible text that a sprint is faster', () => {
+    const series = buildSeries(toDailyEntries([1.9, 1.82]), { metric: 'sprint10' });
+    expect(describeChange(series).text).toBe('0.08 s faster');
   });
 
   it('returns null for a single day', () => {
