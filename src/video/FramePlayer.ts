@@ -10,7 +10,8 @@ const MIN_SEEK_INTERVAL_MS = 33;
 const TIME_UPDATE_INTERVAL_S = 0.05;
 
 export interface FramePlayerState {
-  status: 'loading' | 'ready' | 'failed';
+  /** `interrupted` is an error after loading, as when the system gives the decoder to another app. */
+  status: 'loading' | 'ready' | 'interrupted' | 'failed';
   frameIndex: number;
   isPlaying: boolean;
 }
@@ -66,6 +67,12 @@ export class FramePlayer {
       subscriptions.forEach((subscription) => subscription.remove());
       this.cancelSeek();
     };
+  }
+
+  /** Loads the video again after an interruption, and returns to the same frame. */
+  reload(uri: string): void {
+    this.setState({ status: 'loading' });
+    this.videoPlayer.replaceAsync(uri).catch(() => this.fail());
   }
 
   play(): void {
@@ -140,11 +147,19 @@ export class FramePlayer {
 
   /** Android returns to `loading` on every seek, so only the first `readyToPlay` counts. */
   private handleStatus(status: VideoPlayerStatus): void {
-    if (status === 'error') this.fail();
+    if (status === 'error') this.handleError();
     if (status !== 'readyToPlay' || this.state.status !== 'loading') return;
     this.setState({ status: 'ready' });
     if (this.lacksDecoder(this.videoPlayer.availableVideoTracks)) this.fail();
     else this.requestSeek();
+  }
+
+  private handleError(): void {
+    if (this.state.status === 'loading') this.fail();
+    else if (this.state.status === 'ready')
+      this.setState({ status: 'interrupted', isPlaying: false });
+    // The player would otherwise resume playback after a reload.
+    this.videoPlayer.pause();
   }
 
   /** Without a decoder for the picture, a player gets ready for the sound and reports no error. */

@@ -1,4 +1,4 @@
-import { mean, median } from 'd3-array';
+import { mean } from 'd3-array';
 
 import { FPS_RANGE } from '@/logic/calculation';
 import { roundHalfUp } from '@/logic/numbers';
@@ -10,7 +10,7 @@ const MAX_SLOW_MOTION_PLAYBACK_FPS = 60;
 /** Film rate, 23.976 fps, counts as the minimum of 24. */
 const MIN_FILM_FPS = 23.9;
 /** A dropped frame doubles an interval. Rounding to a coarse timescale adds at most half. */
-const DROPPED_FRAME_INTERVAL_RATIO = 1.6;
+const MAX_INTERVAL_RATIO = 1.6;
 
 /**
  * Returns the rate of the intervals around the median. The median alone would report 200 or
@@ -19,9 +19,14 @@ const DROPPED_FRAME_INTERVAL_RATIO = 1.6;
 export function calculatePlaybackFps(timestampsS: Float64Array): number {
   const intervalsS = timestampsS
     .subarray(1)
-    .map((timeS, index) => timeS - (timestampsS[index] ?? NaN));
-  const maxIntervalS = (median(intervalsS) ?? NaN) * DROPPED_FRAME_INTERVAL_RATIO;
-  return 1 / (mean(intervalsS.filter((intervalS) => intervalS <= maxIntervalS)) ?? NaN);
+    .map((timeS, index) => timeS - (timestampsS[index] ?? NaN))
+    .sort();
+  const medianS = intervalsS[Math.floor((intervalsS.length - 1) / 2)] ?? NaN;
+  const typicalIntervalsS = intervalsS.filter(
+    (intervalS) =>
+      intervalS >= medianS / MAX_INTERVAL_RATIO && intervalS <= medianS * MAX_INTERVAL_RATIO,
+  );
+  return 1 / (mean(typicalIntervalsS) ?? NaN);
 }
 
 /** Returns whether the file plays slowly enough to be a slow-motion export. */
@@ -43,9 +48,9 @@ export function detectCaptureFps({
     : playbackFps;
 }
 
-/** Returns whether `captureFps` claims slow motion that the file does not confirm. */
-export function isUnverifiedSlowMotion(video: SourceVideo, captureFps: number): boolean {
-  return captureFps > video.timeline.playbackFps && captureFps !== detectCaptureFps(video);
+/** Returns whether `captureFps` claims slow motion that the file's tag does not confirm. */
+export function isUnverifiedSlowMotion(timeline: VideoTimeline, captureFps: number): boolean {
+  return captureFps > timeline.playbackFps && captureFps !== timeline.taggedCaptureFps;
 }
 
 /**
@@ -58,7 +63,11 @@ export function calculateSubmittedFps(
   frameStart: number,
   frameEnd: number,
 ): number {
-  const slowMotionFactor = captureFps / timeline.playbackFps;
+  // An export can play its slowed part at 30 fps and its normal-speed ends at 60 fps or more.
+  const playbackFps = isUnverifiedSlowMotion(timeline, captureFps)
+    ? calculatePlaybackFps(timeline.timestampsS.subarray(frameStart, frameEnd + 1))
+    : timeline.playbackFps;
+  const slowMotionFactor = captureFps / playbackFps;
   const playbackDurationS = getFrameTimeS(timeline, frameEnd) - getFrameTimeS(timeline, frameStart);
   const fps = roundHalfUp((slowMotionFactor * (frameEnd - frameStart)) / playbackDurationS, 3);
   return fps >= MIN_FILM_FPS ? Math.max(fps, FPS_RANGE.min) : fps;

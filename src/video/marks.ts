@@ -31,10 +31,10 @@ export function evaluateMarks(
   return error ? { status: 'invalid', error } : { status: 'valid', input };
 }
 
-/** Returns the mark that the user is looking for: the first unset one, or else the nearer one. */
+/** Returns the mark that the user is looking for: the first unset or misplaced one, or else the nearer one. */
 export function getActiveMarkKey({ frameStart, frameEnd }: Marks, frameIndex: number): MarkKey {
   if (frameStart === null) return 'frameStart';
-  if (frameEnd === null) return 'frameEnd';
+  if (frameEnd === null || frameEnd <= frameStart) return 'frameEnd';
   const isNearerStart = Math.abs(frameIndex - frameStart) < Math.abs(frameIndex - frameEnd);
   return isNearerStart ? 'frameStart' : 'frameEnd';
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { waitForPathname } from '../support/measureFlow';
 import { launchApp, navigateTo, pressButton } from '../support/renderApp';
+import { JUMP_CLIP_PATH } from '../support/sampleClips';
 
 async function openCamera(fps = 240) {
   const app = await launchApp();
@@ -82,4 +83,26 @@ it('asks before Back ends a recording', async () => {
 
   expect(screen.getByText('Leave while recording?')).toBeVisible();
   expect(app.getPathname()).toBe('/measure/record');
+});
+
+it('asks before Back deletes an unmarked recording', async () => {
+  const { app } = await openCamera();
+  await pressButton('Start recording');
+  await pressButton('Stop recording');
+  await waitForPathname(app, '/measure/marker');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Leave this video?')).toBeVisible();
+});
+
+it('closes the question about leaving when the recording reaches its maximum duration', async () => {
+  const { app, camera } = await openCamera();
+  await pressButton('Start recording');
+  await pressButton('Back');
+
+  await act(async () => camera.recording.resolve(JUMP_CLIP_PATH));
+  await waitForPathname(app, '/measure/marker');
+
+  expect(screen.queryByText('Leave while recording?', { includeHiddenElements: true })).toBeNull();
 });

@@ -29,6 +29,13 @@ test('marking a jump', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Reset zoom' }).click();
   await markFrames(page, 1000, 1120);
   await captureScreen('marker/marked');
+
+  await page.getByRole('button', { name: /^Frame rate/ }).click();
+  await captureScreen('marker/real-time-rate-dialog');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.locator('video').dispatchEvent('error');
+  await captureScreen('marker/interrupted');
 });
 
 test('marking a sprint in a landscape video', async ({ page, openApp, captureScreen }) => {

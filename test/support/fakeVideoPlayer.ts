@@ -22,6 +22,10 @@ export function createFakeVideoPlayer(overrides = {}) {
     pause() {
       player.playing = false;
     },
+    async replaceAsync() {
+      player.positionS = 0;
+      emitter.emit('statusChange', { status: 'readyToPlay' });
+    },
     emit: (eventName, payload?) => emitter.emit(eventName, payload),
     addListener(eventName, listener) {
       emitter.on(eventName, listener);

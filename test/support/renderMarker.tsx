@@ -23,11 +23,9 @@ export async function renderMarker({
   const routeRef = createRef();
 
   function MarkerRoute() {
-    const [attemptIndex, setAttemptIndex] = useState(0);
-    useImperativeHandle(routeRef, () => ({ setAttemptIndex }));
-    return (
-      <FrameMarkerScreen {...{ metric, video, attemptIndex, onSubmit }} isSubmitting={false} />
-    );
+    const [savedCount, setSavedCount] = useState(0);
+    useImperativeHandle(routeRef, () => ({ setSavedCount }));
+    return <FrameMarkerScreen {...{ metric, video, savedCount, onSubmit }} isSubmitting={false} />;
   }
 
   const routeContext = getMockContext({ _layout: () => <Stack />, index: MarkerRoute });
@@ -36,6 +34,6 @@ export async function renderMarker({
   return {
     videoPlayer,
     onSubmit,
-    startNextAttempt: () => act(() => routeRef.current.setAttemptIndex(1)),
+    startNextAttempt: () => act(() => routeRef.current.setSavedCount(1)),
   };
 }

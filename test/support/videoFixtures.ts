@@ -28,14 +28,25 @@ export function readFixtureTimeline(fileName) {
   return readVideoTimeline(createByteSource(readFixture(fileName)));
 }
 
-/** Returns the timeline of a constant-rate video. */
-export function createTimeline({ fps = 240, frameCount = 1920, taggedCaptureFps = null } = {}) {
-  const timestampsS = Float64Array.from({ length: frameCount }, (_, index) => index / fps);
+/** Returns the timeline of consecutive `{ fps, frameCount }` sections, each at a constant rate. */
+export function createSectionedTimeline(sections, taggedCaptureFps = null) {
+  const timesS = [];
+  let endTimeS = 0;
+  for (const { fps, frameCount } of sections) {
+    for (let index = 0; index < frameCount; index++) timesS.push(endTimeS + index / fps);
+    endTimeS += frameCount / fps;
+  }
+  const timestampsS = Float64Array.from(timesS);
   return {
     timestampsS,
-    endTimeS: frameCount / fps,
+    endTimeS,
     playbackFps: calculatePlaybackFps(timestampsS),
     taggedCaptureFps,
     aspectRatio: 9 / 16,
   };
+}
+
+/** Returns the timeline of a constant-rate video. */
+export function createTimeline({ fps = 240, frameCount = 1920, taggedCaptureFps = null } = {}) {
+  return createSectionedTimeline([{ fps, frameCount }], taggedCaptureFps);
 }

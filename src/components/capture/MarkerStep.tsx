@@ -10,7 +10,7 @@ const DISCARD_ERROR_MESSAGE = 'That result couldn’t be discarded. You can dele
 
 /** Connects the frame marker to the measuring flow. */
 export function MarkerStep({ video }: { video: OpenVideo }): ReactNode {
-  const { attemptIndex, queue } = useMeasureFlow();
+  const { savedCount, queue } = useMeasureFlow();
   const { submitMarks, isSubmitting, errorMessage } = useSubmitMarks(video.id);
   const showToast = useShowToast();
 
@@ -25,7 +25,7 @@ export function MarkerStep({ video }: { video: OpenVideo }): ReactNode {
     <FrameMarkerScreen
       metric={video.metric}
       video={video}
-      attemptIndex={attemptIndex}
+      savedCount={savedCount}
       isSubmitting={isSubmitting}
       errorMessage={errorMessage}
       onSubmit={({ input, stillTimeS }) => void submitMarks(input, stillTimeS)}

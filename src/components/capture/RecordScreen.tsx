@@ -3,8 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Notice, Screen, ScreenHeader } from '@/components/ui';
-import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import { Badge, Notice, Screen, ScreenHeader, UnsavedChangesGuard } from '@/components/ui';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
 import { useIsCameraActive } from '@/hooks/measure/useIsCameraActive';
 import { useRecording } from '@/hooks/measure/useRecording';
@@ -71,11 +70,13 @@ export function RecordScreen(): ReactNode {
         {errorMessage !== null && <Notice severity="error" message={errorMessage} />}
         {isFrameRateLow && <Notice severity="warning" message={LOW_FRAME_RATE_MESSAGE} />}
       </Screen>
-      <UnsavedChangesGuard
-        hasUnsavedChanges={isRecording}
-        title="Leave while recording?"
-        message="This recording will be lost."
-      />
+      {isActive && (
+        <UnsavedChangesGuard
+          hasUnsavedChanges={recording.status !== 'idle'}
+          title="Leave while recording?"
+          message="This recording will be lost."
+        />
+      )}
     </ThemeContext>
   );
 }

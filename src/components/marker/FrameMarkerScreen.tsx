@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, Row, Screen, ScreenHeader, UnsavedChangesGuard } from '@/components/ui';
+import { Notice, Row, Screen, ScreenHeader } from '@/components/ui';
 import { METRIC_DISPLAY } from '@/constants/metricDisplay';
 import { useFramePlayer, usePlayerValue } from '@/hooks/marker/useFramePlayer';
 import { useMarks } from '@/hooks/marker/useMarks';
@@ -20,6 +20,7 @@ import { FrameRateButton } from './FrameRateButton';
 import { FrameRateDialog } from './FrameRateDialog';
 import { LowFrameRateWarning } from './LowFrameRateWarning';
 import { MarkButton } from './MarkButton';
+import { MarkerExitGuard } from './MarkerExitGuard';
 import { MarkingRule } from './MarkingRule';
 import { MarksSummary } from './MarksSummary';
 import { ScrubBar } from './ScrubBar';
@@ -32,7 +33,7 @@ import { VideoStage } from './VideoStage';
 /** iOS's swipe to go back would compete with the scrubbers. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
-export interface MarkedAttempt {
+interface MarkedAttempt {
   input: MeasurementInput;
   stillTimeS: number;
 }
@@ -44,7 +45,7 @@ interface Props {
   isSubmitting: boolean;
   errorMessage?: string | null;
   /** How many attempts were saved from this video. A new value clears the marks and keeps the position. */
-  attemptIndex: number;
+  savedCount: number;
   onSubmit(attempt: MarkedAttempt): void;
 }
 
@@ -53,22 +54,20 @@ export function FrameMarkerScreen({
   video,
   isSubmitting,
   errorMessage,
-  attemptIndex,
+  savedCount,
   onSubmit,
 }: Props): ReactNode {
   const { timeline } = video;
   const player = useFramePlayer(video);
   const playerStatus = usePlayerValue(player, (state) => state.status);
-  const { marks, hasUnsubmittedWork, setMark, recordSubmission } = useMarks(
-    attemptIndex,
-    video.isRecordedInApp,
-  );
   const [captureFps, setCaptureFps] = useState(() => detectCaptureFps(video));
+  const { marks, evaluation, setMark, recordSubmission } = useMarks(savedCount, (candidateMarks) =>
+    evaluateMarks(metric, timeline, captureFps, candidateMarks),
+  );
   const [isRateDialogOpen, setIsRateDialogOpen] = useState(false);
 
   const title = METRIC_DISPLAY[metric].name;
   const markerProps = { metric, player, marks };
-  const evaluation = evaluateMarks(metric, timeline, captureFps, marks);
   const input = evaluation.status === 'valid' ? evaluation.input : null;
 
   function handleSubmit(): void {
@@ -94,7 +93,7 @@ export function FrameMarkerScreen({
       contentStyle={styles.content}
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <VideoStage player={player} videoAspectRatio={timeline.aspectRatio} />
+      <VideoStage player={player} video={video} />
       <View>
         {captureFps !== null && <MarkingRule {...markerProps} />}
         <View style={styles.scrubBar}>
@@ -116,7 +115,7 @@ export function FrameMarkerScreen({
                 key={markKey}
                 {...markerProps}
                 markKey={markKey}
-                disabled={playerStatus === 'loading' || isSubmitting}
+                disabled={playerStatus !== 'ready' || isSubmitting}
                 onMark={setMark}
               />
             ))}
@@ -126,7 +125,7 @@ export function FrameMarkerScreen({
               {...markerProps}
               timeline={timeline}
               captureFps={captureFps}
-              savedCount={attemptIndex}
+              savedCount={savedCount}
             />
             {isLowFrameRate(input?.fps ?? captureFps) && <LowFrameRateWarning />}
           </View>
@@ -134,14 +133,14 @@ export function FrameMarkerScreen({
           <SubmitButton
             disabled={!input}
             isLoading={isSubmitting}
-            needsSlowMotionConfirmation={isUnverifiedSlowMotion(video, captureFps)}
+            needsSlowMotionConfirmation={isUnverifiedSlowMotion(timeline, captureFps)}
             onSubmit={handleSubmit}
           />
         </>
       )}
       {isRateDialogOpen && (
         <FrameRateDialog
-          playbackFps={timeline.playbackFps}
+          video={video}
           captureFps={captureFps}
           onSelect={(selectedFps) => {
             setCaptureFps(selectedFps);
@@ -150,12 +149,10 @@ export function FrameMarkerScreen({
           onDismiss={() => setIsRateDialogOpen(false)}
         />
       )}
-      <UnsavedChangesGuard
-        hasUnsavedChanges={hasUnsubmittedWork || Boolean(errorMessage)}
-        title="Leave this video?"
-        message={
-          video.isRecordedInApp ? 'This recording will be lost.' : 'Your marks will be lost.'
-        }
+      <MarkerExitGuard
+        marks={marks}
+        isRecordedInApp={video.isRecordedInApp}
+        savedCount={savedCount}
       />
     </Screen>
   );
@@ -163,6 +160,10 @@ export function FrameMarkerScreen({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingBottom: spacing.lg },
-  // The bar's touch area extends over the rule above it.
-  scrubBar: { marginTop: -spacing.xs },
+  scrubBar: {
+    // The bar's touch area extends over the rule above it.
+    marginTop: -spacing.xs,
+    // A drag that starts within about 30 points of a screen edge is Android's back gesture.
+    marginHorizontal: spacing.lg,
+  },
 });

@@ -37,7 +37,7 @@ export function MarkButton({ metric, player, marks, markKey, disabled, onMark }:
         onPress={handleMark}
         style={[styles.segment, styles.mark]}
       >
-        <AppText variant="bodyStrong" align="center">{`Mark ${name}`}</AppText>
+        <AppText variant="secondaryStrong" align="center">{`Mark ${name}`}</AppText>
       </Touchable>
       {frameIndex !== null && (
         <Touchable
@@ -72,7 +72,7 @@ const createStyles = (colors: ThemeColors) =>
     segment: { alignItems: 'center', justifyContent: 'center' },
     mark: { flex: 1 },
     frameNumber: {
-      minWidth: '30%',
+      minWidth: '33%',
       paddingHorizontal: spacing.xs,
       borderLeftWidth: 1,
       borderColor: colors.border,

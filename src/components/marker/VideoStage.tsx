@@ -12,6 +12,9 @@ import { useVideoZoom } from '@/hooks/marker/useVideoZoom';
 import { ThemeContext } from '@/store/ThemeContext';
 import { darkColors, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
 import type { FramePlayer } from '@/video/FramePlayer';
+import type { SourceVideo } from '@/video/timeline';
+
+import { PlaybackErrorOverlay } from './PlaybackErrorOverlay';
 
 const PAN_STEP = 80;
 const PAN_ACTIONS = [
@@ -23,7 +26,7 @@ const PAN_ACTIONS = [
 
 interface Props {
   player: FramePlayer;
-  videoAspectRatio: number;
+  video: SourceVideo;
 }
 
 function FrameCounter({ player }: Pick<Props, 'player'>): ReactNode {
@@ -38,10 +41,10 @@ function FrameCounter({ player }: Pick<Props, 'player'>): ReactNode {
 }
 
 /** The zoomable picture with its frame counter. It is dark in both themes. */
-export function VideoStage({ player, videoAspectRatio }: Props): ReactNode {
-  const isLoading = usePlayerValue(player, (state) => state.status === 'loading');
+export function VideoStage({ player, video }: Props): ReactNode {
+  const status = usePlayerValue(player, (state) => state.status);
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  const zoom = useVideoZoom({ width, height, videoAspectRatio });
+  const zoom = useVideoZoom({ width, height, videoAspectRatio: video.timeline.aspectRatio });
 
   function handlePanAction({ nativeEvent }: AccessibilityActionEvent): void {
     const action = PAN_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
@@ -70,7 +73,7 @@ export function VideoStage({ player, videoAspectRatio }: Props): ReactNode {
             </Animated.View>
           </View>
         </GestureDetector>
-        {isLoading && (
+        {status === 'loading' && (
           <ActivityIndicator aria-label="Loading video" color={darkColors.textSecondary} />
         )}
         <Row align="flex-start" justify="space-between" style={styles.overlay}>
@@ -97,6 +100,9 @@ export function VideoStage({ player, videoAspectRatio }: Props): ReactNode {
             </Row>
           </Touchable>
         </Row>
+        {status === 'interrupted' && (
+          <PlaybackErrorOverlay onReload={() => player.reload(video.uri)} />
+        )}
       </View>
     </ThemeContext>
   );

@@ -1,30 +1,37 @@
 import { useState } from 'react';
 
-import { NO_MARKS, type MarkKey, type Marks } from '@/video/marks';
+import { NO_MARKS, type MarkKey, type Marks, type MarksEvaluation } from '@/video/marks';
 
 interface MarksEditor {
   marks: Marks;
-  /** True for marks, or a recording that exists only in the app, that were not submitted yet. */
-  hasUnsubmittedWork: boolean;
+  evaluation: MarksEvaluation;
   setMark(markKey: MarkKey, frameIndex: number): void;
   recordSubmission(): void;
 }
 
-/** Holds the two marks of one attempt. A new `attemptIndex` clears them. */
-export function useMarks(attemptIndex: number, isRecordedInApp: boolean): MarksEditor {
-  const [attempt, setAttempt] = useState({ attemptIndex, marks: NO_MARKS });
-  const [hasUnsubmittedWork, setHasUnsubmittedWork] = useState(isRecordedInApp);
-  const marks = attempt.attemptIndex === attemptIndex ? attempt.marks : NO_MARKS;
+/** Holds the two marks of one attempt. A new `savedCount` clears them. */
+export function useMarks(
+  savedCount: number,
+  evaluateMarks: (marks: Marks) => MarksEvaluation,
+): MarksEditor {
+  const [attempt, setAttempt] = useState({ savedCount, marks: NO_MARKS, isSubmitted: false });
+  const marks = attempt.savedCount === savedCount ? attempt.marks : NO_MARKS;
 
   function setMark(markKey: MarkKey, frameIndex: number): void {
-    setAttempt({ attemptIndex, marks: { ...marks, [markKey]: frameIndex } });
-    setHasUnsubmittedWork(true);
+    const editedMarks = { ...marks, [markKey]: frameIndex };
+    // A mark that does not fit the other submitted mark belongs to another attempt in the video.
+    const isNewAttempt = attempt.isSubmitted && evaluateMarks(editedMarks).status === 'invalid';
+    setAttempt({
+      savedCount,
+      marks: isNewAttempt ? { ...NO_MARKS, [markKey]: frameIndex } : editedMarks,
+      isSubmitted: false,
+    });
   }
 
   return {
     marks,
-    hasUnsubmittedWork,
+    evaluation: evaluateMarks(marks),
     setMark,
-    recordSubmission: () => setHasUnsubmittedWork(false),
+    recordSubmission: () => setAttempt({ savedCount, marks, isSubmitted: true }),
   };
 }

@@ -21,8 +21,8 @@ interface MeasureFlow {
   attempt: Attempt | null;
   setAttempt(attempt: Attempt): void;
   /** The number of attempts saved from `video`. */
-  attemptIndex: number;
-  setAttemptIndex(attemptIndex: number): void;
+  savedCount: number;
+  setSavedCount(savedCount: number): void;
   queue: AttemptQueue;
 }
 
@@ -33,14 +33,14 @@ export function MeasureFlowProvider({ children }: PropsWithChildren): ReactNode 
   const { mediaStore } = useServices();
   const [video, setVideo] = useState<OpenVideo | null>(null);
   const [attempt, setAttempt] = useState<Attempt | null>(null);
-  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [savedCount, setSavedCount] = useState(0);
   const queue = useAttemptQueue();
 
   useEffect(() => () => void mediaStore.deleteTemporaryFiles().catch(logMediaError), [mediaStore]);
 
   return (
     <MeasureFlowContext
-      value={{ video, setVideo, attempt, setAttempt, attemptIndex, setAttemptIndex, queue }}
+      value={{ video, setVideo, attempt, setAttempt, savedCount, setSavedCount, queue }}
     >
       {children}
     </MeasureFlowContext>

@@ -16,7 +16,7 @@ interface VideoSource {
 export function useOpenVideo(metric: Metric): (source: VideoSource) => Promise<void> {
   const { mediaStore } = useServices();
   const { userId } = useSession();
-  const { setVideo, setAttemptIndex } = useMeasureFlow();
+  const { setVideo, setSavedCount } = useMeasureFlow();
   const navigation = useNavigation();
 
   return async ({ temporaryUri, isRecordedInApp }) => {
@@ -29,7 +29,7 @@ export function useOpenVideo(metric: Metric): (source: VideoSource) => Promise<v
     const timeline = await readVideoTimeline(await mediaStore.openVideo(uri));
 
     setVideo({ id, metric, uri, timeline, isRecordedInApp });
-    setAttemptIndex(0);
+    setSavedCount(0);
     if (navigation.isFocused()) router.push('/measure/marker');
   };
 }

@@ -10,7 +10,7 @@ import { useMeasureFlow } from './useMeasureFlow';
 export type SaveDestination = 'progress' | 'marker' | 'card' | 'unsynced';
 
 export function useSaveAttempt(attempt: Attempt): AsyncAction<[SaveDestination]> {
-  const { queue, attemptIndex, setAttemptIndex } = useMeasureFlow();
+  const { queue, savedCount, setSavedCount } = useMeasureFlow();
   const navigation = useNavigation();
   const { id, measurementInput } = attempt.saveRequest;
 
@@ -20,7 +20,7 @@ export function useSaveAttempt(attempt: Attempt): AsyncAction<[SaveDestination]>
     await queue.saveAttempt(attempt);
 
     if (destination === 'marker') {
-      setAttemptIndex(attemptIndex + 1);
+      setSavedCount(savedCount + 1);
       router.dismissTo('/measure/marker');
       return;
     }

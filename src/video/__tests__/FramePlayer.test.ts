@@ -164,6 +164,30 @@ describe('playback', () => {
   });
 });
 
+describe('a player error', () => {
+  it.each([
+    ['loading', 'failed'],
+    ['readyToPlay', 'interrupted'],
+  ])('in the player status %s gives the status %s', (playerStatus, expectedStatus) => {
+    const { player, videoPlayer } = connectPlayer({ status: playerStatus });
+
+    videoPlayer.emit('statusChange', { status: 'error' });
+
+    expect(player.state.status).toBe(expectedStatus);
+  });
+
+  it('is followed by a seek to the same frame on reload', () => {
+    const { player, videoPlayer, flushSeeks } = connectPlayer();
+    player.seekTo(1000);
+    videoPlayer.emit('statusChange', { status: 'error' });
+    flushSeeks();
+
+    player.reload('file:///clip.mp4');
+
+    expect(flushSeeks()).toEqual([1000]);
+  });
+});
+
 describe('a track that is flagged as unsupported', () => {
   const track = { isSupported: false };
 

@@ -1,4 +1,8 @@
-import { createTimeline, readFixtureTimeline } from '../../../test/support/videoFixtures';
+import {
+  createSectionedTimeline,
+  createTimeline,
+  readFixtureTimeline,
+} from '../../../test/support/videoFixtures';
 import { calculateSubmittedFps, detectCaptureFps, isUnverifiedSlowMotion } from '../frameRate';
 
 function createVideo({ isRecordedInApp = false, ...timelineOptions }) {
@@ -19,23 +23,32 @@ describe('detectCaptureFps', () => {
   it.each([30, 59.94, 60.05])('returns null for an untagged file at %d fps', (fps) => {
     expect(detectCaptureFps(createVideo({ fps }))).toBeNull();
   });
+
+  it('returns null for a 60 fps export whose start plays at 240 fps', () => {
+    const timeline = createSectionedTimeline([
+      { fps: 240, frameCount: 200 },
+      { fps: 60, frameCount: 300 },
+    ]);
+
+    expect(detectCaptureFps({ timeline, isRecordedInApp: false })).toBeNull();
+  });
 });
 
 describe('isUnverifiedSlowMotion', () => {
   it('is true for a rate that only the user gave', () => {
-    expect(isUnverifiedSlowMotion(createVideo({ fps: 30 }), 240)).toBe(true);
+    expect(isUnverifiedSlowMotion(createTimeline({ fps: 30 }), 240)).toBe(true);
   });
 
   it('is false for the tagged rate', () => {
-    expect(isUnverifiedSlowMotion(createVideo({ fps: 30, taggedCaptureFps: 240 }), 240)).toBe(
+    expect(isUnverifiedSlowMotion(createTimeline({ fps: 30, taggedCaptureFps: 240 }), 240)).toBe(
       false,
     );
   });
 
   it('is false at normal speed', () => {
-    const video = createVideo({ fps: 29.97 });
+    const timeline = createTimeline({ fps: 29.97 });
 
-    expect(isUnverifiedSlowMotion(video, video.timeline.playbackFps)).toBe(false);
+    expect(isUnverifiedSlowMotion(timeline, timeline.playbackFps)).toBe(false);
   });
 });
 
@@ -54,6 +67,28 @@ describe('calculateSubmittedFps', () => {
 
   it('submits the capture rate for slow motion', () => {
     expect(calculateSubmittedFps(createTimeline({ fps: 29.97 }), 240, 100, 220)).toBe(240);
+  });
+
+  it.each([
+    { fps: 240, frameCount: 200 },
+    { fps: 60, frameCount: 600 },
+  ])(
+    'submits the capture rate for a slowed part after $frameCount frames at $fps fps',
+    (normalSection) => {
+      const timeline = createSectionedTimeline([normalSection, { fps: 30, frameCount: 300 }]);
+      const frameStart = normalSection.frameCount + 50;
+
+      expect(calculateSubmittedFps(timeline, 240, frameStart, frameStart + 120)).toBe(240);
+    },
+  );
+
+  it('halves the rate where tagged slow motion dropped every second frame', () => {
+    const sections = [
+      { fps: 30, frameCount: 600 },
+      { fps: 15, frameCount: 100 },
+    ];
+
+    expect(calculateSubmittedFps(createSectionedTimeline(sections, 240), 240, 610, 670)).toBe(120);
   });
 
   it('lowers the rate when 3 of 18 frames between the marks were dropped', async () => {

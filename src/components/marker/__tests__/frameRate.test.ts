@@ -116,12 +116,24 @@ describe('correcting the rate', () => {
     expect(getSubmittedFps(onSubmit)).toBe(239.76);
   });
 
-  it.each(['', '23', '1001', 'fast'])('refuses "%s"', async (text) => {
-    await renderMarker();
+  it.each(['', '120', '1001', 'fast'])(
+    'refuses "%s" for a video that plays at 240 fps',
+    async (text) => {
+      await renderMarker();
 
-    await enterRate(text);
+      await enterRate(text);
 
-    expect(await screen.findByText('Enter a frame rate from 24 to 1000.')).toBeOnTheScreen();
+      expect(await screen.findByText('Enter a frame rate from 240 to 1000.')).toBeOnTheScreen();
+    },
+  );
+
+  it('offers no camera setting in place of the rate of a real-time video', async () => {
+    await renderMarker({ timeline: { fps: 177 } });
+
+    await pressButton('Frame rate, 177 fps');
+
+    expect(screen.getByText(/177 fps, even if your camera was set higher/)).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: '240' })).toBeNull();
   });
 });
 

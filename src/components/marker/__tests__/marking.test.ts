@@ -92,6 +92,15 @@ describe('marking', () => {
     expect(screen.getByText(/^Landing: the first frame/)).toBeOnTheScreen();
   });
 
+  it('shows the landing rule while the landing is before the takeoff', async () => {
+    await renderMarker();
+    await markFrames(1000, 200);
+
+    await scrubToFrame(1100);
+
+    expect(screen.getByText(/^Landing: the first frame/)).toBeOnTheScreen();
+  });
+
   it('shows the time from the takeoff to the current frame', async () => {
     await renderMarker();
     await pressButton('Mark takeoff');
@@ -146,5 +155,27 @@ describe('marking', () => {
 
     expect(screen.queryByRole('button', { name: /^Go to/ })).toBeNull();
     expect(screen.getByText('Frame 1120 / 1919')).toBeOnTheScreen();
+  });
+});
+
+describe('marking again after a submission', () => {
+  async function submitAndMoveTakeoff(frameIndex) {
+    await renderMarker();
+    await markFrames(1000, 1120);
+    await pressButton('Submit');
+    await scrubToFrame(frameIndex);
+    await pressButton('Mark takeoff');
+  }
+
+  it('keeps the landing when the takeoff is corrected', async () => {
+    await submitAndMoveTakeoff(1002);
+
+    expect(screen.getByRole('button', { name: 'Go to landing, frame 1120' })).toBeOnTheScreen();
+  });
+
+  it.each([300, 1600])('clears the landing for another attempt at frame %d', async (frameIndex) => {
+    await submitAndMoveTakeoff(frameIndex);
+
+    expect(screen.getByText('Now find the landing and mark it')).toBeOnTheScreen();
   });
 });
