@@ -11,6 +11,7 @@ export function useMediaCleanup(): void {
   const measurements = useSessionValue(({ cache }) => cache.measurements.value);
   const outboxItems = useSessionValue(({ outbox }) => outbox.items);
   const previousQueuedIdsRef = useRef<string[]>([]);
+  const cleanedIdsRef = useRef(new Set<string>());
 
   useEffect(() => void mediaStore.deleteTemporaryFiles().catch(logMediaError), [mediaStore]);
 
@@ -24,7 +25,11 @@ export function useMediaCleanup(): void {
     );
     previousQueuedIdsRef.current = queuedIds;
 
-    const deletedIds = (measurements ?? []).filter(({ deleted }) => deleted).map(({ id }) => id);
+    // Each id costs a synchronous file system call, so a tombstone is handled once.
+    const deletedIds = (measurements ?? [])
+      .filter(({ id, deleted }) => deleted && !cleanedIdsRef.current.has(id))
+      .map(({ id }) => id);
+    deletedIds.forEach((id) => cleanedIdsRef.current.add(id));
     mediaStore.deleteImages(userId, [...discardedIds, ...deletedIds]).catch(logMediaError);
   }, [measurements, mediaStore, outboxItems, userId]);
 }

@@ -1,28 +1,31 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
-import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import pTimeout from 'p-timeout';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { CARD_SIZE_PX, type ImageService } from './mediaServices';
 
-const SOURCE_LOAD_TIMEOUT_MS = 5000;
+/** Result waits for the still, so a stalled decoder must not block it. */
+const FRAME_TIMEOUT_MS = 5000;
 const JPEG_QUALITY = 0.92;
+
+async function generateFrame(player: VideoPlayer, timeS: number): Promise<VideoThumbnail> {
+  // On iOS, a player returns no thumbnails until its source has loaded.
+  await new Promise((resolve) => player.addListener('sourceLoad', resolve));
+  const [frame] = await player.generateThumbnailsAsync([timeS], {
+    maxWidth: CARD_SIZE_PX.height,
+    maxHeight: CARD_SIZE_PX.height,
+  });
+  if (!frame) throw new Error(`The video has no frame at timeS ${timeS}`);
+  return frame;
+}
 
 async function extractFrame(videoUri: string, timeS: number): Promise<VideoThumbnail> {
   const player = createVideoPlayer(videoUri);
   try {
-    // On iOS, a player returns no thumbnails until its source has loaded.
-    await pTimeout(new Promise((resolve) => player.addListener('sourceLoad', resolve)), {
-      milliseconds: SOURCE_LOAD_TIMEOUT_MS,
-    });
-    const [frame] = await player.generateThumbnailsAsync([timeS], {
-      maxWidth: CARD_SIZE_PX.height,
-      maxHeight: CARD_SIZE_PX.height,
-    });
-    if (!frame) throw new Error(`videoUri ${videoUri} has no frame at timeS ${timeS}`);
-    return frame;
+    return await pTimeout(generateFrame(player, timeS), { milliseconds: FRAME_TIMEOUT_MS });
   } finally {
     player.release();
   }

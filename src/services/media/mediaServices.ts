@@ -6,7 +6,7 @@ import type { ByteSource } from '@/video/byteSource';
 export const CARD_SIZE_PX = { width: 1080, height: 1920 };
 
 /** `uri` is a temporary copy that the app owns, never the gallery's own file. */
-export type GalleryResult =
+type GalleryResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface Gallery {

@@ -17,6 +17,8 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 
+afterEach(() => jest.useRealTimers());
+
 describe('extractStill', () => {
   function mockPlayer() {
     const player = createFakeVideoPlayer({
@@ -46,6 +48,19 @@ describe('extractStill', () => {
 
     await expect(extraction).rejects.toThrow('has no frame at timeS 4.5');
     expect(player.release).toHaveBeenCalledTimes(1);
+  });
+
+  it('times out when the decoder stalls', async () => {
+    jest.useFakeTimers();
+    const player = mockPlayer();
+    player.generateThumbnailsAsync.mockReturnValue(new Promise(() => {}));
+
+    const extraction = deviceImages.extractStill('file:///jump.mp4', 4.5);
+    player.emit('sourceLoad');
+    await jest.advanceTimersByTimeAsync(0);
+    jest.runAllTimers();
+
+    await expect(extraction).rejects.toThrow('timed out');
   });
 });
 
