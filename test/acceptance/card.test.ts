@@ -133,6 +133,16 @@ describe('from a saved measurement', () => {
     expect(screen.getByText('No cards left this month')).toBeVisible();
   });
 
+  it('stops the counter at the limit after a downgrade', async () => {
+    const { app } = await openMeasurement({ cardCount: 7, daysAgo: 70 });
+    await pressButton('Make card');
+    await waitForPathname(app, '/paywall');
+
+    await goBack();
+
+    expect(await screen.findByText('5 of 5 this month')).toBeVisible();
+  });
+
   it('makes a refused card after an upgrade', async () => {
     const { app } = await openMeasurement({ cardCount: 5, daysAgo: 70 });
     await pressButton('Make card');
@@ -185,4 +195,12 @@ it('reports a link to an unknown measurement', async () => {
   await navigateTo('/card/unknown');
 
   expect(await screen.findByText('That measurement has been deleted.')).toBeVisible();
+});
+
+it('leads a link with a malformed id to Home', async () => {
+  const app = await launchApp();
+
+  await navigateTo('/card/__reserved__');
+
+  await waitForPathname(app, '/');
 });

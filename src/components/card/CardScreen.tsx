@@ -20,7 +20,8 @@ import { ShareCard } from './ShareCard';
 
 function CardHeader(): ReactNode {
   const isPro = useIsPro();
-  const cardCount = useCardAllowance().measurementIds.length;
+  // Cards that were made before a downgrade can exceed the limit.
+  const cardCount = Math.min(useCardAllowance().measurementIds.length, FREE_MONTHLY_CARD_LIMIT);
   const counter = <Badge label={`${cardCount} of ${FREE_MONTHLY_CARD_LIMIT} this month`} />;
   return <ScreenHeader title="Your card" trailing={!isPro && counter} />;
 }
