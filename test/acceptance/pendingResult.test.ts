@@ -16,6 +16,18 @@ function countOutboxRows(app) {
   return [...app.services.storage.rows.keys()].filter((key) => key.includes('/outbox/')).length;
 }
 
+/** Returns a function that waits for a `delayMs` timer, and runs every such timer set since this call. */
+function spyOnTimers(delayMs) {
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  const getTimerCalls = () => setTimeoutSpy.mock.calls.filter((call) => call[1] === delayMs);
+  return async () => {
+    await waitFor(() => expect(getTimerCalls()).not.toEqual([]));
+    const timerCalls = getTimerCalls();
+    setTimeoutSpy.mockRestore();
+    await act(async () => timerCalls.forEach(([callback]) => callback()));
+  };
+}
+
 async function openMarker() {
   const app = await launchApp();
   await pickClip(app);
@@ -41,18 +53,15 @@ it('acceptance check 12: marks submitted offline are pending, and computed when 
 
 it('shows the marks as pending when Submit reaches its 15 s timeout', async () => {
   const app = await openMarker();
-  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  const runRequestTimers = spyOnTimers(15_000);
   let unblockRequests;
   const unblocked = new Promise((resolve) => (unblockRequests = resolve));
   app.interceptor.handleRequest = (request, sendRequest) => unblocked.then(sendRequest);
   await markFrames(1000, 1120);
   await pressButton('Submit');
 
-  const requestTimers = setTimeoutSpy.mock.calls.filter(([, delayMs]) => delayMs === 15_000);
-  setTimeoutSpy.mockRestore();
-  await act(async () => requestTimers.forEach(([onTimeout]) => onTimeout()));
+  await runRequestTimers();
 
-  expect(requestTimers).not.toEqual([]);
   expect(await screen.findByText('Pending')).toBeVisible();
   unblockRequests();
   await screen.findByLabelText('Result: 30.7 cm');
@@ -60,12 +69,14 @@ it('shows the marks as pending when Submit reaches its 15 s timeout', async () =
 
 it('shows a failed Submit as pending, and retries until the server answers', async () => {
   const app = await openMarker();
+  const runRetryTimer = spyOnTimers(4000);
   const { handleRequest } = app.interceptor;
   app.interceptor.handleRequest = () => Promise.reject(new TypeError('Network request failed'));
 
   await submitMarks(1000, 1120);
   expect(screen.getByText('Pending')).toBeVisible();
   app.interceptor.handleRequest = handleRequest;
+  await runRetryTimer();
 
   expect(await screen.findByLabelText('Result: 30.7 cm')).toBeVisible();
 });
