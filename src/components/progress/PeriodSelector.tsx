@@ -32,7 +32,12 @@ export function PeriodSelector({ selectedPeriod, isPro, onSelect }: Props): Reac
             label={isLocked ? `${label}, locked` : label}
             aria-checked={isSelected}
             onPress={() => onSelect(period)}
-            style={[styles.segment, isPro && styles.equalSegment, isLocked && styles.lockedSegment]}
+            style={[
+              styles.segment,
+              // A width that ignores the font weight keeps the labels still on a switch.
+              isPro && { flexGrow: label.length, flexBasis: 0 },
+              isLocked && styles.lockedSegment,
+            ]}
           >
             {isSelected && <View style={styles.indicator} />}
             {isLocked && <Lock size={11} color={colors.textSecondary} />}
@@ -72,8 +77,6 @@ const createStyles = (colors: ThemeColors) =>
       gap: 3,
       paddingHorizontal: spacing.sm,
     },
-    // Equal widths keep the labels still when the bold one changes.
-    equalSegment: { flexBasis: 0, paddingHorizontal: 0 },
     lockedSegment: { paddingHorizontal: 0 },
     indicator: {
       position: 'absolute',

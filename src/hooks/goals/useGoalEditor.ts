@@ -15,7 +15,7 @@ import { useIsPro } from '../useEntitlement';
 import { useFormExit } from '../useFormExit';
 import { useGoals } from '../useGoals';
 
-export type GoalChange = { type: 'save' | 'archive'; target: GoalTarget } | { type: 'delete' };
+type GoalChange = { type: 'save' | 'archive'; target: GoalTarget } | { type: 'delete' };
 
 const CONFIRMATION_MESSAGES: Record<GoalChange['type'], string> = {
   save: 'Goal saved',
