@@ -6,6 +6,7 @@ import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 
 import { callFunction } from '@/firebase/callFunction';
 
+import { confirmDeletion } from './account/confirmDeletion';
 import { createEmulatorClient } from '../../dev/emulatorClient';
 import { LOOPBACK_HOST } from '../../dev/emulatorSettings';
 import { createAccount } from '../../dev/seed/authAccounts';
@@ -132,5 +133,38 @@ describe('a start in which Auth restores the persisted sign-in', () => {
 
     await waitFor(() => expect(app.getPathname()).toBe('/welcome'));
     await waitFor(() => expect([...app.services.storage.rows.keys()]).toEqual([]));
+  });
+
+  describe('with an unsent item and a still of an account that no longer exists', () => {
+    let outboxKey;
+
+    beforeEach(async () => {
+      const { userId, measurements } = athlete;
+      outboxKey = `leapmark/${userId}/outbox/item`;
+      app.services.storage.rows.set(outboxKey, '{}');
+      await app.services.mediaStore.saveStill(userId, measurements[0].id, 'file:///still.jpg');
+      await callFunction(await createTestClient(athlete), 'requestDeletion', {});
+    });
+
+    it('removes both after a deletion attempt that got no response', async () => {
+      const { handleRequest } = app.interceptor;
+      app.interceptor.handleRequest = () => Promise.reject(new TypeError('Network request failed'));
+      await pressControl('tab', 'Profile');
+      await confirmDeletion();
+      await screen.findByText(/The deletion couldn’t be confirmed/);
+      app.interceptor.handleRequest = handleRequest;
+
+      await restartWithNewClient();
+
+      await waitFor(() => expect([...app.services.storage.rows.keys()]).toEqual([]));
+      expect(app.services.mediaStore.files).toEqual([]);
+    });
+
+    it('keeps both otherwise, because Auth signs out after a password change too', async () => {
+      await restartWithNewClient();
+
+      await waitFor(() => expect([...app.services.storage.rows.keys()]).toEqual([outboxKey]));
+      expect(app.services.mediaStore.files).toHaveLength(1);
+    });
   });
 });

@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore/lite';
 import { AppState } from 'react-native';
 
 import { callFunction } from '@/firebase/callFunction';
@@ -14,9 +13,6 @@ import { createMeasurementSave, createWorkoutSave } from '../sync/operations';
 
 const MEASURED_TODAY = { measurements: [{ metric: 'standing', value: 28 }] };
 const BANNER_PATTERN = /Offline|waiting to sync|attention/;
-
-// Firestore logs a warning for each write that the rules deny.
-setLogLevel('silent');
 
 async function readSavedValuesCm({ athlete }) {
   const measurements = await readCollection(`users/${athlete.userId}/measurements`);

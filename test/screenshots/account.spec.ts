@@ -100,7 +100,7 @@ test('profile and deletion', async ({ page, openApp, captureScreen }) => {
   await page.route('**/requestDeletion', (route) => route.abort());
   await page.getByRole('checkbox').click();
   await clickButton(page, 'Delete everything');
-  await page.getByText('can’t be reached').waitFor();
+  await page.getByText('couldn’t be confirmed').waitFor();
   await captureScreen('account/delete-failed');
 });
 

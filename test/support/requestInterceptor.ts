@@ -1,6 +1,11 @@
+import { setLogLevel } from 'firebase/firestore/lite';
+
 import { EMULATOR_PORTS } from '../../dev/emulatorSettings';
 
 const nodeFetch = globalThis.fetch;
+
+// Firestore logs an error for each request that a test fails on purpose.
+setLogLevel('silent');
 
 afterEach(() => {
   globalThis.fetch = nodeFetch;

@@ -1,5 +1,4 @@
 import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore/lite';
 
 import {
   selectDeletedMeasurementIds,
@@ -20,9 +19,6 @@ import {
 } from '../support/fakeDevice';
 import { createTestClient } from '../support/firebaseClients';
 import { interceptRequests } from '../support/requestInterceptor';
-
-// Firestore logs an error for each request that a test fails on purpose.
-setLogLevel('silent');
 
 const devices = [];
 

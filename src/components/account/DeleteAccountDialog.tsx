@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button, Dialog, Notice } from '@/components/ui';
-import { getRequestErrorMessage } from '@/constants/errorMessages';
 import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -11,6 +10,8 @@ import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 
 export function DeleteAccountDialog({ onCancel }: { onCancel(): void }): ReactNode {
   const deletion = useAsyncAction(useDeleteAccount());
+  // A failed request may still have reached the server, so the account cannot be promised to stay.
+  const isUnconfirmed = deletion.error !== null;
   const willRenew = useEntitlement()?.purchase?.willRenew;
   // Without it, the second tap of a double tap could land on the delete button.
   const [isAcknowledged, setIsAcknowledged] = useState(false);
@@ -30,8 +31,11 @@ export function DeleteAccountDialog({ onCancel }: { onCancel(): void }): ReactNo
         message="This doesn’t cancel a Pro subscription. Cancel it separately in the store, or it keeps renewing."
       />
       {willRenew && <ManageSubscriptionButton />}
-      {deletion.error !== null && (
-        <Notice severity="error" message={getRequestErrorMessage(deletion.error)} />
+      {isUnconfirmed && (
+        <Notice
+          severity="error"
+          message="The deletion couldn’t be confirmed. Check your connection and try again."
+        />
       )}
       <Checkbox
         label="I understand this can’t be undone"
@@ -46,7 +50,7 @@ export function DeleteAccountDialog({ onCancel }: { onCancel(): void }): ReactNo
         onPress={() => deletion.run()}
       />
       <Button
-        label="Keep my account"
+        label={isUnconfirmed ? 'Close' : 'Keep my account'}
         variant="secondary"
         disabled={deletion.isRunning}
         onPress={handleDismiss}

@@ -1,18 +1,20 @@
 import { useCallback } from 'react';
 
-import { callFunction } from '@/firebase/callFunction';
 import { useServices } from '@/store/ServicesContext';
 import { useSession } from '@/store/SessionContext';
+import { requestAccountDeletion } from '@/sync/deletedAccounts';
+import { recordDeletionAttempt } from '@/sync/signedInUser';
 
 /**
- * The returned function deletes the account on the server, then wipes the user's rows and files
+ * The returned function has the server delete the account, then wipes the user's rows and files
  * from this phone and signs out. It rejects, and wipes nothing, when the server is unreachable.
  */
 export function useDeleteAccount(): () => Promise<void> {
-  const { firebase } = useServices();
+  const { firebase, storage } = useServices();
   const session = useSession();
   return useCallback(async () => {
-    await callFunction(firebase, 'requestDeletion', {});
+    await recordDeletionAttempt(storage);
+    await requestAccountDeletion(firebase, session.userId);
     await session.closeDeletedAccount();
-  }, [firebase, session]);
+  }, [firebase, storage, session]);
 }

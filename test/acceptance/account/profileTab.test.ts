@@ -1,27 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import { confirmDeletion } from './confirmDeletion';
 import { readDocument, writeDocuments } from '../../../dev/seed/adminFirestore';
 import { createAthlete } from '../../../dev/seed/createAthlete';
 import { dropNextResponse } from '../../support/dropNextResponse';
 import { waitForPathname } from '../../support/measureFlow';
-import {
-  createTestServices,
-  launchApp,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import { launchSyncedApp } from '../../support/offlineApp';
+import { createTestServices, pressButton, pressControl, renderApp } from '../../support/renderApp';
 
 async function launchProfileTab(seed?) {
-  const app = await launchApp(seed);
+  const app = await launchSyncedApp(seed);
   await pressControl('tab', 'Profile');
   return app;
 }
 
-async function confirmDeletion() {
-  await pressButton(/^Delete account/);
-  await pressControl('checkbox', 'I understand this can’t be undone');
-  await pressButton('Delete everything');
+function failDeletionRequests(interceptor) {
+  interceptor.handleRequest = ({ functionName }, sendRequest) =>
+    functionName === 'requestDeletion' ? new Response('', { status: 504 }) : sendRequest();
 }
 
 it('shows the athlete’s profile', async () => {
@@ -105,17 +100,36 @@ describe('account deletion', () => {
 
     await confirmDeletion();
 
-    expect(await screen.findByText(/Leapmark can’t be reached/)).toBeVisible();
+    expect(await screen.findByText(/The deletion couldn’t be confirmed/)).toBeVisible();
     expect(app.services.storage.rows.size).toBeGreaterThan(0);
   });
 
-  it('completes on retry after a lost response', async () => {
+  it('keeps the local rows when the request fails before the server has recorded it', async () => {
+    const app = await launchProfileTab();
+    failDeletionRequests(app.interceptor);
+
+    await confirmDeletion();
+
+    expect(await screen.findByText(/The deletion couldn’t be confirmed/)).toBeVisible();
+    expect(app.services.storage.rows.size).toBeGreaterThan(0);
+  });
+
+  it('completes when the response is lost', async () => {
     const app = await launchProfileTab();
     dropNextResponse(app.interceptor, 'requestDeletion');
-    await confirmDeletion();
-    await screen.findByText(/Leapmark can’t be reached/);
 
-    await pressButton('Delete everything');
+    await confirmDeletion();
+
+    await waitForPathname(app, '/welcome');
+    expect(app.services.storage.rows.size).toBe(0);
+  });
+
+  it('completes when the request times out while the server is still deleting', async () => {
+    const app = await launchProfileTab();
+    failDeletionRequests(app.interceptor);
+    await writeDocuments([[`deletionRequests/${app.athlete.userId}`, { status: 'pending' }]]);
+
+    await confirmDeletion();
 
     await waitForPathname(app, '/welcome');
     expect(app.services.storage.rows.size).toBe(0);
