@@ -34,8 +34,10 @@ export async function syncPurchase(
 
   return runUserTransaction(userId, async ({ transaction, references, entitlement: stored }) => {
     const now = Date.now();
-    if (!isProAt(verified, now) && stored?.purchase?.id !== purchaseId) {
-      throw new RejectionError('purchase_invalid', 'purchaseToken is expired or revoked');
+    if (stored?.purchase?.id !== purchaseId) {
+      // Not a rejection: the app must finish this transaction before StoreKit sells the plan again.
+      if (expiresAt <= now) return isProAt(stored, now);
+      if (isRevoked) throw new RejectionError('purchase_invalid', 'purchaseToken is revoked');
     }
     await claimPurchase(transaction, userId, subscription);
     if (!shouldReplaceEntitlement(stored, verified, now)) return isProAt(stored, now);

@@ -13,7 +13,7 @@ export interface BillingService {
   buy(plan: Plan, accountToken: string): Promise<PurchaseResult>;
   /** Like `getEntitlement`, but may ask for the store password. Returns null if the user cancels. */
   restore(): Promise<StorePurchase[] | null>;
-  /** Returns the store account's current subscriptions, finished or not, without any prompt. */
+  /** Returns the store account's current and unfinished subscriptions, without any prompt. */
   getEntitlement(): Promise<StorePurchase[]>;
   /** Tells the store that `purchase` was delivered. Safe to repeat. */
   finishPurchase(purchase: StorePurchase): Promise<void>;

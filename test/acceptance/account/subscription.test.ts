@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { callFunction } from '@/firebase/callFunction';
@@ -44,6 +44,17 @@ it('settles on the next start a purchase that was interrupted before the sync', 
   await pressControl('tab', 'Profile');
 
   expect(await screen.findByText('Pro · Annual')).toBeVisible();
+});
+
+it('finishes on the next start a purchase that expired before the sync', async () => {
+  const app = await launchApp();
+  const { billing } = app.services;
+  await billing.buy('weekly', getAccountToken(app.athlete.userId));
+  billing.updateSubscription({ expiresAt: Date.now(), willRenew: false });
+
+  app.restart();
+
+  await waitFor(() => expect(billing.finishedPurchases).toHaveLength(1));
 });
 
 it('settles an unconfirmed purchase on reconnect', async () => {

@@ -50,13 +50,17 @@ describe.each(BILLING_PROVIDERS)('%s', (billingProvider) => {
     );
   });
 
-  it.each([
-    ['an expired purchase', { expiresAt: getTimeInDays(-1) }],
-    ['a revoked purchase', { isRevoked: true }],
-    ['another product', { productId: 'other_product' }],
-  ])('grants nothing for %s', async (_description, overrides) => {
+  it('grants nothing for an expired purchase', async () => {
     const userId = await createUserId();
-    const subscription = addSubscription(billingProvider, userId, overrides);
+    const subscription = addSubscription(billingProvider, userId, { expiresAt: getTimeInDays(-1) });
+
+    expect(await syncSubscription(userId, subscription)).toEqual({ isPro: false });
+    expect(await readEntitlement(userId)).toBeUndefined();
+  });
+
+  it('grants nothing for another product', async () => {
+    const userId = await createUserId();
+    const subscription = addSubscription(billingProvider, userId, { productId: 'other_product' });
 
     await expectRefusal(userId, subscription, 'purchase_invalid');
   });
@@ -65,6 +69,21 @@ describe.each(BILLING_PROVIDERS)('%s', (billingProvider) => {
     const subscription = addSubscription(billingProvider, await createUserId());
 
     await expectRefusal(await createUserId(), subscription, 'purchase_owned_by_other_user');
+  });
+
+  it('grants nothing for a revoked App Store purchase', async () => {
+    const userId = await createUserId();
+    const subscription = addSubscription('app_store', userId, { isRevoked: true });
+
+    await expectRefusal(userId, subscription, 'purchase_invalid');
+  });
+
+  it('grants nothing for a revoked Google Play purchase, which is reported as expired', async () => {
+    const userId = await createUserId();
+    const subscription = addSubscription('play_store', userId, { isRevoked: true });
+
+    expect(await syncSubscription(userId, subscription)).toEqual({ isPro: false });
+    expect(await readEntitlement(userId)).toBeUndefined();
   });
 
   it('gives a purchase that names no buyer to the first user only', async () => {
@@ -171,6 +190,21 @@ it.each([
   const subscription = addSubscription(billingProvider, userId, { appId: 'app.other' });
 
   await expectFailure(userId, subscription, expectedError);
+});
+
+it('grants nothing for a revoked App Store purchase', async () => {
+  const userId = await createUserId();
+  const subscription = addSubscription('app_store', userId, { isRevoked: true });
+
+  await expectRefusal(userId, subscription, 'purchase_invalid');
+});
+
+it('grants nothing for a revoked Google Play purchase, which is reported as expired', async () => {
+  const userId = await createUserId();
+  const subscription = addSubscription('play_store', userId, { isRevoked: true });
+
+  expect(await syncSubscription(userId, subscription)).toEqual({ isPro: false });
+  expect(await readEntitlement(userId)).toBeUndefined();
 });
 
 it('gives a purchase that names no buyer to one of two concurrent users', async () => {
