@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LegalLinks } from '@/components/account/LegalLinks';
 import { AppText, Button, Card, ListRow, Screen, ScreenHeader } from '@/components/ui';
@@ -15,11 +15,15 @@ import { PlanSelector, PlanSelectorSkeleton } from './PlanSelector';
 import { PurchaseButton } from './PurchaseButton';
 import { PurchaseNotice } from './PurchaseNotice';
 
+/** To keep the prices in view, a shorter window omits the drawing and shows the plans first. */
+const MIN_TALL_WINDOW_HEIGHT = 780;
+
 const RENEWAL_TERMS =
   'Billed to your store account. To stop a renewal, cancel in the store at least 24 hours before it. Your data stays if Pro ends.';
 
 export function OfferScreen({ limit }: { limit?: FreeLimit }): ReactNode {
   const { offers, isStoreUnavailable, reloadOffers } = usePlanOffers();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const flow = usePurchaseFlow();
   const [selectedPlan, setSelectedPlan] = useState<Plan | null>(null);
   const offer = offers?.find(({ plan }) => plan === selectedPlan) ?? offers?.[0];
@@ -71,9 +75,10 @@ export function OfferScreen({ limit }: { limit?: FreeLimit }): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title="Leapmark Pro" trailing={restoreButton} />} footer={footer}>
-      <PaywallHero limit={limit} />
-      <PlanComparison limit={limit} />
+      <PaywallHero limit={limit} hasDrawing={isTallWindow} />
+      {isTallWindow && <PlanComparison limit={limit} />}
       {renderPlans()}
+      {!isTallWindow && <PlanComparison limit={limit} />}
       <View>
         <AppText variant="caption" color="textSecondary" align="center">
           {RENEWAL_TERMS}

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge } from '@/components/ui';
 import {
@@ -11,9 +11,6 @@ import {
 import { spacing } from '@/theme';
 
 import { RisingArcs } from './RisingArcs';
-
-/** A shorter screen needs the drawing's space for the plans. */
-const MIN_DRAWING_WINDOW_HEIGHT = 780;
 
 const DEFAULT_TITLE = 'Train without limits';
 const LIMIT_TEXTS: Record<FreeLimit, { reason: string; title: string }> = {
@@ -30,12 +27,16 @@ const LIMIT_TEXTS: Record<FreeLimit, { reason: string; title: string }> = {
   workouts: { reason: 'Recommended workouts need Pro', title: 'Train for your position' },
 };
 
-export function PaywallHero({ limit }: { limit?: FreeLimit }): ReactNode {
-  const { height } = useWindowDimensions();
+interface Props {
+  limit?: FreeLimit;
+  hasDrawing: boolean;
+}
+
+export function PaywallHero({ limit, hasDrawing }: Props): ReactNode {
   const text = limit && LIMIT_TEXTS[limit];
   return (
     <View style={styles.hero}>
-      {height >= MIN_DRAWING_WINDOW_HEIGHT && <RisingArcs />}
+      {hasDrawing && <RisingArcs />}
       {text && <Badge label={text.reason} icon={Lock} color="accent" />}
       <AppText role="heading" variant="title" align="center">
         {text?.title ?? DEFAULT_TITLE}

@@ -13,6 +13,9 @@ export function describePlanStatus(
   if (!entitlement.isPro) return 'Pro has ended. All your data is kept.';
 
   const date = formatLocalDate(getLocalDate(entitlement.expiresAt, timeZone), 'd MMMM yyyy');
-  if (!isPro) return `Pro ended on ${date}. All your data is kept.`;
-  return entitlement.purchase?.willRenew ? `Renews on ${date}` : `Ends on ${date}`;
+  const willRenew = entitlement.purchase?.willRenew;
+  if (isPro) return willRenew ? `Renews on ${date}` : `Ends on ${date}`;
+  return willRenew
+    ? `Pro returns once the store confirms the renewal of ${date}.`
+    : `Pro ended on ${date}. All your data is kept.`;
 }

@@ -64,6 +64,12 @@ describe('describePlanStatus', () => {
     );
   });
 
+  it('does not call a subscription ended while its renewal is unconfirmed', () => {
+    expect(describePlanStatus(createEntitlement(), false, 'UTC')).toBe(
+      'Pro returns once the store confirms the renewal of 7 February 2027.',
+    );
+  });
+
   it('gives no date after a refund', () => {
     expect(describePlanStatus(createEntitlement({ isPro: false }), false, 'UTC')).toBe(
       'Pro has ended. All your data is kept.',
