@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
-import { Button, FormTextField, IconButton, Notice, Screen, ScreenHeader } from '@/components/ui';
+import { Button, FormTextField, Notice, Screen, ScreenHeader } from '@/components/ui';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { STORAGE_ERROR_MESSAGE } from '@/constants/errorMessages';
 import { navigateBack } from '@/hooks/navigation';
@@ -27,6 +27,7 @@ import { ExerciseList } from './ExerciseList';
 export function WorkoutEditorScreen({ workout }: { workout?: Workout }): ReactNode {
   const { clock } = useServices();
   const { outbox, userId } = useSession();
+  const [workoutId] = useState(() => workout?.id ?? createUuid());
   const deleteWithUndo = useDeleteWithUndo();
   const saveAction = useClosingAction(navigateBack);
   const deleteAction = useClosingAction(returnToWorkouts);
@@ -39,7 +40,7 @@ export function WorkoutEditorScreen({ workout }: { workout?: Workout }): ReactNo
     await outbox.append({
       type: 'saveWorkout',
       workout: {
-        id: workout?.id ?? createUuid(),
+        id: workoutId,
         userId,
         name,
         source: 'user',
@@ -56,19 +57,9 @@ export function WorkoutEditorScreen({ workout }: { workout?: Workout }): ReactNo
     );
   }
 
-  const deleteButton = workout && (
-    <IconButton
-      label="Delete workout"
-      icon={Trash}
-      color="error"
-      onPress={() => deleteAction.run(() => deleteWorkout(workout))}
-    />
-  );
   return (
     <Screen
-      header={
-        <ScreenHeader title={workout ? 'Edit workout' : 'New workout'} trailing={deleteButton} />
-      }
+      header={<ScreenHeader title={workout ? 'Edit workout' : 'New workout'} />}
       footer={
         <>
           {(saveAction.hasFailed || deleteAction.hasFailed) && (
@@ -90,6 +81,15 @@ export function WorkoutEditorScreen({ workout }: { workout?: Workout }): ReactNo
         returnKeyType="done"
       />
       <ExerciseList control={control} />
+      {/* In the header, it would receive the second tap of a double tap on Edit. */}
+      {workout && (
+        <Button
+          label="Delete workout"
+          icon={Trash}
+          variant="ghost"
+          onPress={() => deleteAction.run(() => deleteWorkout(workout))}
+        />
+      )}
       <UnsavedChangesGuard
         hasUnsavedChanges={
           formState.isDirty && !saveAction.hasSucceeded && !deleteAction.hasSucceeded
