@@ -1,5 +1,12 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { useColors, useStyles } from '@/store/ThemeContext';
@@ -47,6 +54,9 @@ export function NumberInput({
       selectTextOnFocus
       // On iOS this adds a Done button above the number pad.
       returnKeyType="done"
+      // On Android, a single-line input that is not left-aligned keeps a drag from scrolling the screen.
+      multiline={Platform.OS === 'android'}
+      submitBehavior="blurAndSubmit"
       maxLength={7}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}

@@ -75,7 +75,7 @@ export function DraftExerciseCard({ exercise: { target, sets }, onChangeSets }: 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
+  card: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0 },
   header: { flexWrap: 'wrap', rowGap: 0 },
   name: { maxWidth: '100%' },
   actions: { marginTop: -spacing.xs },

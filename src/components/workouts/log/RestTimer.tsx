@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +17,12 @@ interface Props {
   onChange(endsAt: EpochMs | null): void;
 }
 
-export function RestTimer({ endsAt, onChange }: Props): ReactNode {
-  const remainingS = useRestCountdown(endsAt);
+function RestCard({ endsAt, remainingS, onChange }: Props & { remainingS: number }): ReactNode {
+  // Auto-lock would suspend the app before it can signal the end of the rest.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // Above the keyboard of a small phone, the timer would leave no room for the focused field.
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  if (remainingS === 0 || isKeyboardVisible) return null;
+  if (isKeyboardVisible) return null;
   return (
     <Card style={styles.card}>
       <IconTile icon={Timer} />
@@ -55,6 +57,11 @@ export function RestTimer({ endsAt, onChange }: Props): ReactNode {
       />
     </Card>
   );
+}
+
+export function RestTimer(props: Props): ReactNode {
+  const remainingS = useRestCountdown(props.endsAt);
+  return remainingS > 0 && <RestCard {...props} remainingS={remainingS} />;
 }
 
 const styles = StyleSheet.create({

@@ -74,7 +74,7 @@ const createStyles = (colors: ThemeColors) =>
     set: { gap: spacing.xs },
     label: { width: 46 },
     field: { flex: 1 },
-    wideField: { flex: 1.3 },
+    wideField: { flex: 1.15 },
     checked: { backgroundColor: colors.success },
     unchecked: {
       borderWidth: 1,
