@@ -56,7 +56,7 @@ export const workoutSchema = z.object({
 export type Workout = z.infer<typeof workoutSchema>;
 export type RecommendedWorkout = Required<Workout>;
 
-export const loggedSetSchema = z.object({
+const loggedSetSchema = z.object({
   exerciseIndex: z.int().min(0),
   reps: exerciseSchema.shape.reps,
   loadKg: exerciseSchema.shape.loadKg,

@@ -32,7 +32,7 @@ async function openEditor() {
 
 it('acceptance check 10: a new workout is logged and the streak shows 1', async () => {
   const app = await launchWorkouts({ hasWorkout: false });
-  expect(screen.getByLabelText('Streak: 0')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Streak: 0')).toBeOnTheScreen();
 
   await createAndLogWorkout();
 

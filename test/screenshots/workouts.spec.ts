@@ -54,6 +54,13 @@ test('empty tab and editor', async ({ page, openApp, captureScreen }) => {
   await captureScreen('workouts/editor');
 });
 
+test('failed first download', async ({ page, openApp, captureScreen }) => {
+  await page.route(/:runQuery/, (route) => route.abort());
+  await openApp({}, '/workouts');
+  await page.getByText('Your workouts haven’t loaded').waitFor();
+  await captureScreen('workouts/tab-unreachable');
+});
+
 test('free tab, workout and saved log', async ({ page, captureScreen }) => {
   await openWithHistory(page, { profile: { sport: 'basketball', position: 'shooting_guard' } }, 24);
   await page.getByRole('button', { name: 'See all logs' }).waitFor();
@@ -63,6 +70,10 @@ test('free tab, workout and saved log', async ({ page, captureScreen }) => {
 
   await clickButton(page, /^Open Upper body and core/);
   await captureScreen('workouts/workout');
+  await clickButton(page, 'Edit');
+  await page.getByRole('button', { name: 'Delete workout' }).scrollIntoViewIfNeeded();
+  await captureScreen('workouts/editor-delete');
+  await clickButton(page, 'Back');
   await clickButton(page, 'Back');
 
   await clickButton(page, 'See all logs');

@@ -1,10 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { waitUntilCacheIsStored } from './offlineApp';
 import { createTestServices, renderApp } from './renderApp';
 import { readCollection } from '../../dev/seed/adminFirestore';
 import { createAthlete } from '../../dev/seed/createAthlete';
 import { LEG_POWER } from '../../dev/seed/sampleWorkouts';
 import { buildWorkout, buildWorkoutLog, writeWorkouts } from '../../dev/seed/seedWorkouts';
+
+export const LOG_ROW_NAME = /: Leg power, \d of \d sets/;
 
 /** Opens the Workouts tab for an athlete who has "Leg power" and one log of it per `logDaysAgo`. */
 export async function launchWorkouts({ hasWorkout = true, logDaysAgo = [], ...athleteSeed } = {}) {
@@ -14,6 +17,7 @@ export async function launchWorkouts({ hasWorkout = true, logDaysAgo = [], ...at
   if (hasWorkout) await writeWorkouts([workout], logs);
 
   const app = renderApp(await createTestServices(athlete), '/workouts');
+  await waitUntilCacheIsStored(app.services.storage);
   await screen.findByRole('button', { name: hasWorkout ? 'Start Leg power' : /^Create a workout/ });
   return {
     ...app,

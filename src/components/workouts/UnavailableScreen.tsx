@@ -10,6 +10,7 @@ import { returnToWorkouts } from '@/hooks/workouts/workoutNavigation';
 import { FREE_HISTORY_DAY_COUNT } from '@/logic/freeLimits';
 
 import { ListSkeleton } from './ListSkeleton';
+import { WorkoutsPlaceholder } from './WorkoutsPlaceholder';
 
 const BACK_ACTION = { label: 'Back to Workouts', onPress: returnToWorkouts };
 
@@ -46,20 +47,20 @@ const STATES = {
   },
 } satisfies Record<string, ComponentProps<typeof EmptyState>>;
 
-/** Shown in place of a workout or a log that cannot be opened. */
-export function UnavailableScreen({
-  reason,
-}: {
+interface Props {
+  title?: string;
   reason: keyof typeof STATES | 'loading';
-}): ReactNode {
+}
+
+/** Shown in place of a workout or a log that cannot be opened. */
+export function UnavailableScreen({ title = 'Workout', reason }: Props): ReactNode {
   const areWorkoutsLoading = useAreWorkoutsLoading();
-  return (
-    <Screen header={<ScreenHeader title="Workout" />}>
-      {reason === 'loading' || areWorkoutsLoading ? (
-        <ListSkeleton label="Loading the workout" />
-      ) : (
-        <EmptyState {...STATES[reason]} />
-      )}
-    </Screen>
-  );
+
+  function renderContent(): ReactNode {
+    if (areWorkoutsLoading) return <WorkoutsPlaceholder />;
+    if (reason === 'loading') return <ListSkeleton label="Loading the workout" />;
+    return <EmptyState {...STATES[reason]} />;
+  }
+
+  return <Screen header={<ScreenHeader title={title} />}>{renderContent()}</Screen>;
 }

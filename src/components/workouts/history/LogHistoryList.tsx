@@ -13,7 +13,7 @@ import { formatCount } from '@/logic/valueFormat';
 import { groupLogsByMonth } from '@/logic/workouts/logHistory';
 import { spacing } from '@/theme';
 
-import { ListSkeleton } from '../ListSkeleton';
+import { WorkoutsPlaceholder } from '../WorkoutsPlaceholder';
 import { LogRow } from './LogRow';
 
 export function LogHistoryList(): ReactNode {
@@ -26,7 +26,7 @@ export function LogHistoryList(): ReactNode {
     [visibleLogs],
   );
 
-  if (isLoading && sections.length === 0) return <ListSkeleton label="Loading your logs" />;
+  if (isLoading && sections.length === 0) return <WorkoutsPlaceholder />;
   return (
     <SectionList
       sections={sections}

@@ -9,7 +9,7 @@ import { openWorkoutEditor } from '@/hooks/workouts/workoutNavigation';
 import { formatWorkoutSize } from '@/logic/workouts/workoutFormat';
 
 import { CardList } from '../CardList';
-import { ListSkeleton } from '../ListSkeleton';
+import { WorkoutsPlaceholder } from '../WorkoutsPlaceholder';
 import { WorkoutRow } from './WorkoutRow';
 
 export function OwnWorkoutList(): ReactNode {
@@ -30,7 +30,7 @@ export function OwnWorkoutList(): ReactNode {
       </CardList>
     );
   }
-  if (isLoading) return <ListSkeleton label="Loading your workouts" />;
+  if (isLoading) return <WorkoutsPlaceholder />;
   // The full empty state would push the recommended plan off the screen.
   if (isPro) {
     return (

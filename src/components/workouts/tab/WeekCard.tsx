@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon, IconTile, Row } from '@/components/ui';
-import { useActiveDates, useStreak } from '@/hooks/useStreak';
+import { useActiveDates, useIsStreakLoading, useStreak } from '@/hooks/useStreak';
 import { useToday } from '@/hooks/useToday';
 import { formatLocalDate } from '@/logic/dateFormat';
 import { getWeekDates } from '@/logic/streak';
@@ -22,17 +22,24 @@ export function WeekCard(): ReactNode {
   const today = useToday();
   const activeDates = useActiveDates();
   const streak = useStreak();
+  const isLoading = useIsStreakLoading();
   return (
     <Card>
       <Row gap="md">
         <IconTile icon={Flame} color={streak > 0 ? 'accent' : 'textSecondary'} />
         <View style={styles.summary}>
-          <Row accessible aria-label={`Streak: ${streak}`} align="baseline">
-            <AppText variant="numberLarge">{streak}</AppText>
+          <Row
+            accessible
+            aria-label={`Streak: ${isLoading ? 'not loaded' : streak}`}
+            align="baseline"
+          >
+            <AppText variant="numberLarge">{isLoading ? '–' : streak}</AppText>
             <AppText variant="bodyStrong">day streak</AppText>
           </Row>
           <AppText variant="secondary" color="textSecondary">
-            {getStreakHint(streak, activeDates.has(today))}
+            {isLoading
+              ? 'Waiting for your history.'
+              : getStreakHint(streak, activeDates.has(today))}
           </AppText>
         </View>
       </Row>

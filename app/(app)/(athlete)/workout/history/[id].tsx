@@ -12,7 +12,7 @@ export default function SavedLogRoute(): ReactNode {
   const log = useRetainedDocument(visibleLogs, params.id);
 
   if (hiddenLogs.some(({ id }) => id === params.id))
-    return <UnavailableScreen reason="historyLocked" />;
-  if (!log) return <UnavailableScreen reason="logMissing" />;
+    return <UnavailableScreen title="Log" reason="historyLocked" />;
+  if (!log) return <UnavailableScreen title="Log" reason="logMissing" />;
   return <SavedLogScreen log={log} />;
 }

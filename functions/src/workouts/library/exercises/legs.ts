@@ -2,7 +2,7 @@ import type { ExerciseDefinition } from '../definitions';
 
 // Lower-body strength exercises.
 
-export const squat: ExerciseDefinition = {
+const squat: ExerciseDefinition = {
   name: 'Slow body-weight squat',
   instructions: 'Lower for three seconds with heels down, then stand up fast.',
   restS: 60,
@@ -31,7 +31,7 @@ export const frontSquat: ExerciseDefinition = {
   youthAlternative: squat,
 };
 
-export const dumbbellDeadlift: ExerciseDefinition = {
+const dumbbellDeadlift: ExerciseDefinition = {
   name: 'Dumbbell deadlift',
   instructions: 'Push your hips back, keep your back flat and stand up tall.',
   restS: 90,
@@ -111,7 +111,7 @@ export const stepUp: ExerciseDefinition = {
   loadKg: 12,
 };
 
-export const hamstringSlide: ExerciseDefinition = {
+const hamstringSlide: ExerciseDefinition = {
   name: 'Hamstring slide',
   instructions: 'From a bridge, slide your heels out slowly on a towel and pull them back.',
   restS: 60,
