@@ -1,9 +1,10 @@
-import { deviceClock } from '@/services/clock';
-import { createNetworkMonitor } from '@/services/network';
-import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
+
+import { deviceClock } from '@/services/clock';
+import { createNetworkMonitor } from '@/services/network';
+import type { Services } from '@/services/services';
 
 import { createDevAccountServices } from './account/createDevAccountServices';
 import { browserNetworkMonitor } from './browserNetworkMonitor';

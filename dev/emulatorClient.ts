@@ -1,8 +1,9 @@
-import { createFirebaseClient, type FirebaseClient } from '@/firebase/client';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { createFirebaseClient, type FirebaseClient } from '@/firebase/client';
 
 import { API_KEY, EMULATOR_PORTS, PROJECT_ID } from './emulatorSettings';
 

@@ -1,9 +1,10 @@
+import { v4 as createUuid } from 'uuid';
+
 import type { PlanOffer } from '@/logic/billing/planOffer';
 import { PRODUCT_IDS } from '@/logic/billing/products';
 import { MS_PER_DAY } from '@/logic/dates';
 import type { Plan, StorePurchase } from '@/logic/entitlement';
 import type { BillingService, PurchaseResult } from '@/services/account/billingService';
-import { v4 as createUuid } from 'uuid';
 
 import { FAKE_BILLING_PROVIDER, type FakeSubscription } from './account/fakePurchase';
 

@@ -1,8 +1,9 @@
 import '@expo/metro-runtime';
 import 'react-native-get-random-values';
 
-import { createApp } from '@/App';
 import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/App';
 
 import { createDevServices } from './createDevServices';
 

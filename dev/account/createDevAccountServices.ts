@@ -1,7 +1,8 @@
-import type { IdentityToken } from '@/firebase/platformSignIn';
-import type { AccountServices, IdentityTokenSource } from '@/services/account/accountServices';
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
+
+import type { IdentityToken } from '@/firebase/platformSignIn';
+import type { AccountServices, IdentityTokenSource } from '@/services/account/accountServices';
 
 import { FakeBilling } from '../fakeBilling';
 import { FakeAppleButton } from './FakeAppleButton';

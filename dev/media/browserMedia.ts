@@ -1,7 +1,8 @@
+import { captureRef } from 'react-native-view-shot';
+
 import { CARD_SIZE_PX, type Gallery, type ImageService } from '@/services/media/mediaServices';
 import type { ByteSource } from '@/video/byteSource';
 import { VideoError } from '@/video/videoError';
-import { captureRef } from 'react-native-view-shot';
 
 import { arePermissionsDenied } from './standInSettings';
 

@@ -1,9 +1,10 @@
-import { deviceImages } from '@/services/media/deviceImages';
-import { fileMediaStore } from '@/services/media/fileMediaStore';
-import type { Gallery, MediaServices, VideoCamera } from '@/services/media/mediaServices';
 import { isRunningInExpoGo } from 'expo';
 import { lazy } from 'react';
 import { Platform } from 'react-native';
+
+import { deviceImages } from '@/services/media/deviceImages';
+import { fileMediaStore } from '@/services/media/fileMediaStore';
+import type { Gallery, MediaServices, VideoCamera } from '@/services/media/mediaServices';
 
 import { browserGallery, browserImages, openBrowserVideo } from './browserMedia';
 import { createMemoryMediaStore } from './memoryMediaStore';

@@ -1,5 +1,6 @@
-import type { MediaStore } from '@/services/media/mediaServices';
 import { v4 as createUuid } from 'uuid';
+
+import type { MediaStore } from '@/services/media/mediaServices';
 
 interface StoredFile {
   kind: 'video' | 'still' | 'card';

@@ -1,11 +1,12 @@
-import { createIncomingFile } from '@/services/media/mediaPaths';
-import type { CameraPreviewProps, VideoCamera } from '@/services/media/mediaServices';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { useLocalSearchParams } from 'expo-router';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+
+import { createIncomingFile } from '@/services/media/mediaPaths';
+import type { CameraPreviewProps, VideoCamera } from '@/services/media/mediaServices';
 
 import { arePermissionsDenied, getCameraFps } from './standInSettings';
 

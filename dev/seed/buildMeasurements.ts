@@ -1,10 +1,11 @@
+import { v4 as createUuid } from 'uuid';
+
 import { calculateResult } from '@/logic/calculation';
 import { addDays, getLocalDate, MS_PER_DAY, type EpochMs } from '@/logic/dates';
 import { getMeasurementValue, type Measurement, type MeasurementInput } from '@/logic/measurement';
 import { isSprint, type Metric } from '@/logic/metrics';
 import { roundHalfUp } from '@/logic/numbers';
 import { recomputePRs } from '@/logic/records';
-import { v4 as createUuid } from 'uuid';
 
 const NOMINAL_FPS = 240;
 const FRAME_START = 1000;

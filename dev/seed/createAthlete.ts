@@ -1,10 +1,11 @@
+import { serverTimestamp } from 'firebase/firestore/lite';
+import { v4 as createUuid } from 'uuid';
+
 import { getLocalDate, getLocalMonth, MS_PER_DAY } from '@/logic/dates';
 import type { Goal } from '@/logic/goal';
 import type { Measurement } from '@/logic/measurement';
 import type { Profile, ProfileFields } from '@/logic/profile';
 import { deviceClock } from '@/services/clock';
-import { serverTimestamp } from 'firebase/firestore/lite';
-import { v4 as createUuid } from 'uuid';
 
 import { writeDocuments, type DocumentEntry } from './adminFirestore';
 import { createAccount, type Account } from './authAccounts';

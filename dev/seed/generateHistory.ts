@@ -1,9 +1,10 @@
-import { calculateResult } from '@/logic/calculation';
-import { getMeasurementValue } from '@/logic/measurement';
-import { METRICS, type Metric } from '@/logic/metrics';
 import { randomLcg, randomNormal } from 'd3-random';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
+
+import { calculateResult } from '@/logic/calculation';
+import { getMeasurementValue } from '@/logic/measurement';
+import { METRICS, type Metric } from '@/logic/metrics';
 
 import type { MeasurementSeed } from './buildMeasurements';
 

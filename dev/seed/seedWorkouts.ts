@@ -1,8 +1,9 @@
+import { serverTimestamp } from 'firebase/firestore/lite';
+import { v4 as createUuid } from 'uuid';
+
 import { addDays, getLocalDate, MS_PER_DAY } from '@/logic/dates';
 import type { Exercise, LoggedSet, Workout, WorkoutLog } from '@/logic/workout';
 import { deviceClock } from '@/services/clock';
-import { serverTimestamp } from 'firebase/firestore/lite';
-import { v4 as createUuid } from 'uuid';
 
 import { writeDocuments, type DocumentEntry } from './adminFirestore';
 import { SAMPLE_WORKOUTS, type WorkoutSeed } from './sampleWorkouts';

@@ -1,17 +1,18 @@
 import {
-  CALLABLE_CONTRACTS,
-  type CallableName,
-  type CallableRequest,
-  type CallableResponse,
-} from '@/logic/callables';
-import { RejectionError } from '@/logic/rejection';
-import {
   HttpsError,
   onCall,
   type CallableFunction,
   type CallableOptions,
 } from 'firebase-functions/https';
 import { z } from 'zod';
+
+import {
+  CALLABLE_CONTRACTS,
+  type CallableName,
+  type CallableRequest,
+  type CallableResponse,
+} from '@/logic/callables';
+import { RejectionError } from '@/logic/rejection';
 
 /**
  * Wraps `handleRequest` with authentication and request parsing. A `RejectionError` reaches the

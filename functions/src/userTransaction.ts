@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { entitlementSchema, type Entitlement } from '@/logic/entitlement';
 import { profileSchema, type Profile } from '@/logic/profile';
 import { RejectionError } from '@/logic/rejection';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { database, getUserReferences, type UserReferences } from './database';
 

@@ -1,10 +1,10 @@
 import { callFunction } from '@/firebase/callFunction';
 import { CALLABLE_CONTRACTS } from '@/logic/callables';
 
+import { createSaveRequest, expectRejection } from './requests';
 import { writeDocuments } from '../../dev/seed/adminFirestore';
 import { createAccount } from '../../dev/seed/authAccounts';
 import { createTestClient, signInAthlete } from '../support/firebaseClients';
-import { createSaveRequest, expectRejection } from './requests';
 
 it.each(Object.keys(CALLABLE_CONTRACTS))('%s refuses a signed-out client', async (functionName) => {
   const request = callFunction(await createTestClient(), functionName, {});

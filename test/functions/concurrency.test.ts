@@ -1,7 +1,7 @@
 import { httpsCallable } from 'firebase/functions';
 
-import { signInAthlete } from '../support/firebaseClients';
 import { createGoalRequest, createInput, createSaveRequest } from './requests';
+import { signInAthlete } from '../support/firebaseClients';
 
 /** Bypasses the app's 15 s timeout, so every request has ended on the server when this resolves. */
 function callConcurrently(athlete, functionName, requests) {

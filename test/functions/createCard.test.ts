@@ -1,11 +1,11 @@
 import { addDays, getLocalDate, getLocalMonth } from '@/logic/dates';
 
+import { expectRejection } from './requests';
 import { writeDocuments } from '../../dev/seed/adminFirestore';
 import { countCard } from '../../functions/src/cards/createCard';
 import { database } from '../../functions/src/database';
 import { runUserTransaction } from '../../functions/src/userTransaction';
 import { signInAthlete } from '../support/firebaseClients';
-import { expectRejection } from './requests';
 
 const CARD_REQUEST = { measurementId: 'jump' };
 

@@ -1,5 +1,5 @@
-import { signInAthlete } from '../support/firebaseClients';
 import { createGoalRequest, createInput, createSaveRequest, expectRejection } from './requests';
+import { signInAthlete } from '../support/firebaseClients';
 
 const ACTIVE_GOAL = { id: 'goal', metric: 'standing', targetValue: 55 };
 

@@ -4,8 +4,8 @@ import { MS_PER_DAY } from '@/logic/dates';
 import { compareByMeasuredAt, getMeasurementValue, measurementSchema } from '@/logic/measurement';
 import { recomputePRs } from '@/logic/records';
 
-import { signInAthlete } from '../support/firebaseClients';
 import { createInput, createSaveRequest } from './requests';
+import { signInAthlete } from '../support/firebaseClients';
 
 /** One measurement a day, ending yesterday. */
 function signInWithHistory(metric, values) {

@@ -1,9 +1,9 @@
 import { addDays, getLocalDate, MS_PER_DAY } from '@/logic/dates';
 
+import { createInput, createSaveRequest, expectRejection } from './requests';
 import { writeDocuments } from '../../dev/seed/adminFirestore';
 import { writeEntitlement } from '../../dev/seed/createAthlete';
 import { signInAthlete } from '../support/firebaseClients';
-import { createInput, createSaveRequest, expectRejection } from './requests';
 
 const MEASURED_TODAY = { measurements: [{ metric: 'standing', value: 40 }] };
 

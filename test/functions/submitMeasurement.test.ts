@@ -1,5 +1,5 @@
-import { signInAthlete } from '../support/firebaseClients';
 import { createInput, expectRejection } from './requests';
+import { signInAthlete } from '../support/firebaseClients';
 
 async function submitAs(seed, inputOverrides) {
   const athlete = await signInAthlete(seed);

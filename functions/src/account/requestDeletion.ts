@@ -1,5 +1,6 @@
-import { getAccountToken } from '@/logic/billing/accountToken';
 import { FieldValue } from 'firebase-admin/firestore';
+
+import { getAccountToken } from '@/logic/billing/accountToken';
 
 import { database, getUserReferences } from '../database';
 import { defineCallable } from '../defineCallable';

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
 import { getAccountToken } from '@/logic/billing/accountToken';
 import { RejectionError } from '@/logic/rejection';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { database, getUserReferences } from '../database';
 import type { StoreSubscription } from './purchaseVerifier';

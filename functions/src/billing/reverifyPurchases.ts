@@ -1,8 +1,9 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { info as logInfo } from 'firebase-functions/logger';
+
 import { MS_PER_DAY } from '@/logic/dates';
 import { entitlementSchema } from '@/logic/entitlement';
 import { RejectionError } from '@/logic/rejection';
-import { Timestamp } from 'firebase-admin/firestore';
-import { info as logInfo } from 'firebase-functions/logger';
 
 import { database } from '../database';
 import { processDocuments } from '../processDocuments';

@@ -1,5 +1,6 @@
-import type { CallableResponse } from '@/logic/callables';
 import type { CallableFunction, CallableOptions } from 'firebase-functions/https';
+
+import type { CallableResponse } from '@/logic/callables';
 
 import { defineCallable } from '../defineCallable';
 import type { PurchaseVerifiers } from './purchaseVerifier';

@@ -1,8 +1,9 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import { findPlan } from '@/logic/billing/products';
 import { shouldReplaceEntitlement } from '@/logic/billing/shouldReplaceEntitlement';
 import { isProAt, type StorePurchase } from '@/logic/entitlement';
 import { RejectionError } from '@/logic/rejection';
-import { Timestamp } from 'firebase-admin/firestore';
 
 import { runUserTransaction } from '../userTransaction';
 import { claimPurchase } from './purchaseOwners';

@@ -1,5 +1,6 @@
-import { goalSchema, type Goal } from '@/logic/goal';
 import { Timestamp } from 'firebase-admin/firestore';
+
+import { goalSchema, type Goal } from '@/logic/goal';
 
 import type { UserTransaction } from '../userTransaction';
 

@@ -1,8 +1,9 @@
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+
 import { isProAt } from '@/logic/entitlement';
 import { reevaluateGoals } from '@/logic/goalEvaluation';
 import { compareByMeasuredAt, type Measurement } from '@/logic/measurement';
 import { recomputePRs } from '@/logic/records';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { readGoals, writeGoal } from '../goals/goalDocuments';
 import type { UserTransaction } from '../userTransaction';

@@ -1,7 +1,8 @@
+import { FieldPath, Timestamp, type Query } from 'firebase-admin/firestore';
+
 import type { LocalDate } from '@/logic/dates';
 import { getMeasurementValue, measurementSchema, type Measurement } from '@/logic/measurement';
 import { isSprint, type Metric } from '@/logic/metrics';
-import { FieldPath, Timestamp, type Query } from 'firebase-admin/firestore';
 
 import type { UserTransaction } from '../userTransaction';
 

@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { getLocalDate } from '@/logic/dates';
 import { isProAt } from '@/logic/entitlement';
 import { RejectionError } from '@/logic/rejection';
 import { workoutSchema, type PlanCriteria } from '@/logic/workout';
 import { getPlanCriteria } from '@/logic/workouts/recommendedPlan';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import { database } from '../database';
 import { defineCallable } from '../defineCallable';

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import {
   exerciseSchema,
   planCriteriaSchema,
@@ -5,7 +7,6 @@ import {
   type PlanCriteria,
   type RecommendedWorkout,
 } from '@/logic/workout';
-import { z } from 'zod';
 
 export const TEMPLATE_COLLECTION_NAME = 'workoutTemplates';
 

@@ -1,6 +1,7 @@
+import { cross, max, sum } from 'd3-array';
+
 import { documentIdSchema } from '@/logic/documentId';
 import { AGE_BANDS, POSITIONS_BY_SPORT, SPORTS } from '@/logic/profile';
-import { cross, max, sum } from 'd3-array';
 
 import { buildTemplates } from '../library/buildTemplates';
 import * as jumps from '../library/exercises/jumps';
