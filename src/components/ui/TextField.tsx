@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useInputFocus } from '@/hooks/useInputFocus';
 import { useColors, useStyles } from '@/store/ThemeContext';
 import { MAX_FONT_SCALE, radius, spacing, typography, type ThemeColors } from '@/theme';
 
@@ -41,7 +42,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const styles = useStyles(createStyles);
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useInputFocus({ onFocus, onBlur });
   const hasError = errorMessage !== undefined;
   return (
     <View style={[styles.field, style]}>
@@ -55,14 +56,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           style={[styles.input, isLarge && styles.largeInput]}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusHandlers}
           {...inputProps}
         />
         {unit !== undefined && (

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { AppText } from '@/components/ui';
+import { useInputFocus } from '@/hooks/useInputFocus';
 import { useColors, useStyles } from '@/store/ThemeContext';
 import {
   MAX_FONT_SCALE,
@@ -40,7 +41,7 @@ export function NumberInput({
   const colors = useColors();
   const styles = useStyles(createStyles);
   const inputRef = useRef<TextInput>(null);
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useInputFocus({ onFocus, onBlur });
 
   function focusInput(): void {
     inputRef.current?.focus();
@@ -62,14 +63,7 @@ export function NumberInput({
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       style={[styles.input, unit === undefined ? styles.centeredInput : styles.inputBeforeUnit]}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      {...focusHandlers}
       {...inputProps}
     />
   );
