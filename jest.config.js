@@ -67,8 +67,6 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  // In the Firestore emulator, one user's transaction locks every user's collection of the same name.
-  maxWorkers: 1,
   // Replaces the worker process before the modules of finished test files fill its heap.
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,
@@ -77,6 +75,8 @@ module.exports = {
       '<rootDir>/{src/logic,src/video,src/sync,src/theme,functions/src}/**/__tests__/*.test.ts',
     ]),
     createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
+    // `npm test` runs these two in band. Their transactions contend, and in the Firestore emulator
+    // one user's transaction locks every user's collection of the same name.
     createNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts']),
     createNodeProject('sync', ['<rootDir>/test/sync/**/*.test.ts']),
     createPhoneProject('ios'),
