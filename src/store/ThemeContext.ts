@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 
 import { darkColors, type ThemeColors } from '@/theme';
 
@@ -8,8 +8,19 @@ export function useColors(): ThemeColors {
   return useContext(ThemeContext);
 }
 
-/** `createStyles` must be a module-level function, so the result is computed once per theme. */
+const stylesByTheme = new Map<ThemeColors, WeakMap<object, unknown>>();
+
+/** `createStyles` must be a module-level function. It runs once per theme, not once per component. */
 export function useStyles<Styles>(createStyles: (colors: ThemeColors) => Styles): Styles {
-  const colors = useColors();
-  return useMemo(() => createStyles(colors), [createStyles, colors]);
+  return getStyles(createStyles, useColors());
+}
+
+function getStyles<Styles>(
+  createStyles: (colors: ThemeColors) => Styles,
+  colors: ThemeColors,
+): Styles {
+  const stylesByFactory = stylesByTheme.get(colors) ?? new WeakMap();
+  stylesByTheme.set(colors, stylesByFactory);
+  if (!stylesByFactory.has(createStyles)) stylesByFactory.set(createStyles, createStyles(colors));
+  return stylesByFactory.get(createStyles) as Styles;
 }

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -27,20 +27,25 @@ interface Props {
   period: Period;
 }
 
-/** Every layer that does not depend on the selection. It fades in on a new `metric` or `period`. */
+/** Every layer that does not depend on the selection. It fades when `metric` or `period` changes. */
 export const ChartPlot = memo(function ChartPlot({ layout, metric, period }: Props): ReactNode {
   const colors = useColors();
-  const opacity = useSharedValue(FADE_START_OPACITY);
+  const opacity = useSharedValue(1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
+  const seriesKey = `${metric}/${period}`;
+  const shownSeriesKeyRef = useRef(seriesKey);
+
   useLayoutEffect(() => {
+    if (seriesKey === shownSeriesKeyRef.current) return;
+    shownSeriesKeyRef.current = seriesKey;
     opacity.set(
       withSequence(
         withTiming(FADE_START_OPACITY, { duration: 0 }),
         withTiming(1, { duration: FADE_DURATION_MS }),
       ),
     );
-  }, [opacity, metric, period]);
+  }, [opacity, seriesKey]);
 
   return (
     <Animated.View style={[styles.plot, fadeStyle]}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/store/ThemeContext';
 import { MAX_FONT_SCALE, typography, type ColorToken, type TextVariant } from '@/theme';
@@ -10,7 +10,7 @@ const FIXED_SIZE_VARIANTS: TextVariant[] = ['numberHero', 'numberXLarge'];
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'center' | 'right';
 }
 
 export function AppText({
@@ -24,8 +24,15 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={FIXED_SIZE_VARIANTS.includes(variant) ? 1 : MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], { color: colors[color] }, align && styles[align], style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typography,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
