@@ -25,7 +25,7 @@ test('welcome and sign-up', async ({ page, captureScreen }) => {
   await page.getByText('Start for free').waitFor();
   await captureScreen('onboarding/sign-up');
 
-  await fillField(page, 'Email', 'sam@example');
+  await fillField(page, 'Email', 'athlete@example');
   await clickButton(page, 'Create account');
   await page.getByText('Use at least 8 characters.').waitFor();
   await captureScreen('onboarding/sign-up-invalid');

@@ -147,7 +147,7 @@ test('recommended plan while loading and after a failure', async ({
 test('long names and a log outside the free window', async ({ page, captureScreen }) => {
   const athlete = await createAthlete();
   const workout = buildWorkout(athlete.userId, {
-    name: 'Pre-season Tuesday evening strength with Coach Wojciechowska',
+    name: 'Pre-season Tuesday evening strength and countermovement jump',
     exercises: [{ name: 'W'.repeat(60), sets: 20, reps: 200, loadKg: 999.5, restS: 1800 }],
   });
   const oldLog = buildWorkoutLog(workout, 30);

@@ -53,7 +53,7 @@ describe('sign-up', () => {
   it('shows field errors and sends no request for invalid input', async () => {
     const app = await openSignUp();
 
-    await enterCredentials('sam@example', 'short');
+    await enterCredentials('athlete@example', 'short');
     await pressButton('Create account');
 
     expect(await screen.findByText('That doesn’t look like an email address.')).toBeVisible();
@@ -102,7 +102,7 @@ describe('sign-in', () => {
     const app = await openSignIn();
     await app.setOnline(false);
 
-    await enterCredentials('sam@example.com');
+    await enterCredentials('athlete@example.com');
     await pressButton('Sign in');
 
     expect(await screen.findByText(CONNECTION_ERROR_MESSAGE)).toBeVisible();

@@ -2,14 +2,14 @@ import { signInFormSchema, signUpFormSchema } from '../credentials';
 
 it('normalizes the e-mail address and leaves the password as typed', () => {
   expect(
-    signUpFormSchema.parse({ email: ' Sam+Gym@Example.COM ', password: ' Jump High ' }),
+    signUpFormSchema.parse({ email: ' Athlete+Gym@Example.COM ', password: ' Jump High ' }),
   ).toEqual({
-    email: 'sam+gym@example.com',
+    email: 'athlete+gym@example.com',
     password: ' Jump High ',
   });
 });
 
-it.each(['', 'sam', 'sam@example', 'sam@example.', 's am@example.com'])(
+it.each(['', 'athlete', 'athlete@example', 'athlete@example.', 'ath lete@example.com'])(
   'rejects the e-mail address "%s"',
   (email) => {
     expect(signInFormSchema.safeParse({ email, password: 'password' }).success).toBe(false);
@@ -17,7 +17,7 @@ it.each(['', 'sam', 'sam@example', 'sam@example.', 's am@example.com'])(
 );
 
 it('applies the minimum password length to sign-up only', () => {
-  const credentials = { email: 'sam@example.com', password: '1234567' };
+  const credentials = { email: 'athlete@example.com', password: '1234567' };
 
   expect(signUpFormSchema.safeParse(credentials).success).toBe(false);
   expect(signInFormSchema.safeParse(credentials).success).toBe(true);
