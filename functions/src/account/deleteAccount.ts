@@ -13,7 +13,7 @@ const userNotFoundSchema = z.object({ code: z.literal('auth/user-not-found') });
 export async function deleteAccount(userId: string): Promise<void> {
   const references = getUserReferences(userId);
   const bulkWriter = database.bulkWriter({ throttling: { initialOpsPerSecond: DELETES_PER_S } });
-  await database.recursiveDelete(references.profile, bulkWriter);
+  await database.recursiveDelete(references.profile, bulkWriter).finally(() => bulkWriter.close());
   await references.entitlement.delete();
   await releasePurchases(userId);
   // The Auth account goes last, so that its owner can still sign in to repeat a failed request.
